@@ -1,0 +1,29 @@
+import { spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { delimiter, join } from 'node:path';
+
+export const ROOT = join(import.meta.dirname, '..');
+
+export class StepFailed extends Error {}
+
+/** Runs a program or one of the project's tools in the checkout, and fails when it does. */
+export async function run(
+  command: string,
+  args: string[],
+  { env, ...options }: SpawnOptions = {},
+): Promise<void> {
+  const child = spawn(command, args, {
+    cwd: ROOT,
+    stdio: 'inherit',
+    shell: process.platform === 'win32',
+    ...options,
+    env: {
+      ...process.env,
+      PATH: [join(ROOT, 'node_modules', '.bin'), process.env['PATH']].join(delimiter),
+      NG_CLI_ANALYTICS: 'false',
+      ...env,
+    },
+  });
+  const [code] = (await once(child, 'exit')) as [number | null];
+  if (code !== 0) throw new StepFailed(`Failed: ${[command, ...args].join(' ')}`);
+}

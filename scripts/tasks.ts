@@ -1,0 +1,45 @@
+import { pathToFileURL } from 'node:url';
+import { build } from './build.ts';
+import { browserTests, everyCheck, lint } from './check.ts';
+import { ROOT, run, StepFailed } from './run.ts';
+
+const DEV_PORT = '4200';
+
+async function dev(): Promise<void> {
+  const env = { PUBLIC_URL: `http://localhost:${DEV_PORT}` };
+  await Promise.all([
+    run('node', ['--watch', 'src/server.ts'], { env }),
+    run('ng', ['serve', '--port', DEV_PORT]),
+  ]);
+}
+
+async function script(path: string, args: string[]): Promise<void> {
+  await build();
+  await run('node', [path, ...args]);
+}
+
+const TASKS: Record<string, (args: string[]) => Promise<void>> = {
+  build,
+  dev,
+  lint,
+  test: everyCheck,
+  'test:browser': browserTests,
+  'leak-stand-in': (args) => run('node', ['tests/stand-ins/serve-leak-stand-in.ts', ...args]),
+  phone: (args) => run('node', ['scripts/phone/sync.ts', ...args]),
+  bench: (args) => script('bench/main.ts', args),
+};
+
+/** Whatever is not a task of the checkout is a command of the CLI. */
+async function cli(): Promise<void> {
+  await build();
+  await import(pathToFileURL(`${ROOT}/dist/server/cli.js`).href);
+}
+
+const [name = '', ...args] = process.argv.slice(2);
+try {
+  await (TASKS[name] ?? cli)(args);
+} catch (error) {
+  if (!(error instanceof StepFailed)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
