@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function claimsCommand(_program: Command): void {}

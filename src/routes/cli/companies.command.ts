@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function companiesCommand(_program: Command): void {}

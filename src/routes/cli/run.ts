@@ -1,0 +1,34 @@
+import { closeContext, openContext, type Context } from '../../services/server/context.ts';
+import { Failure, SetupError } from '../../services/server/failure.ts';
+import { seed } from '../../services/server/seed.ts';
+import { readSettings } from '../../services/server/settings.ts';
+import { describeProblem } from '../../services/server/texts.ts';
+import { DEFAULT_LANGUAGE } from '../../shared/messages/languages.ts';
+
+/** Runs a command on the data that the environment's settings name. */
+export async function withContext(command: (ctx: Context) => Promise<void>): Promise<void> {
+  const ctx = await openContext(readSettings(process.env));
+  try {
+    await seed(ctx);
+    await command(ctx);
+  } finally {
+    await closeContext(ctx);
+  }
+}
+
+function explain(error: unknown): unknown {
+  if (error instanceof Failure) {
+    const { values, fields = {} } = error.extras;
+    const lines = Object.entries(fields).map(
+      ([name, problem]) => `- ${name}: ${describeProblem(DEFAULT_LANGUAGE, problem)}`,
+    );
+    return [describeProblem(DEFAULT_LANGUAGE, { code: error.code, values }), ...lines].join('\n');
+  }
+  const isPlain = error instanceof SetupError || (error instanceof Error && 'syscall' in error);
+  return isPlain ? error.message : error;
+}
+
+export function reportFailure(error: unknown): void {
+  console.error(explain(error));
+  process.exitCode = 1;
+}

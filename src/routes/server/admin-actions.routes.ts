@@ -1,0 +1,4 @@
+import type { Context } from '../../services/server/context.ts';
+import type { Api } from './http/api.ts';
+
+export function adminActionsRoutes(_api: Api, _ctx: Context): void {}

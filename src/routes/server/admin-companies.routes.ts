@@ -1,0 +1,4 @@
+import type { Context } from '../../services/server/context.ts';
+import type { Api } from './http/api.ts';
+
+export function adminCompaniesRoutes(_api: Api, _ctx: Context): void {}

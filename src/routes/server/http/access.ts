@@ -1,0 +1,45 @@
+import type { FastifyRequest } from 'fastify';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { findSession } from '../../../services/server/account/sessions.service.ts';
+import type { Context } from '../../../services/server/context.ts';
+import { Failure } from '../../../services/server/failure.ts';
+import type { Api } from './api.ts';
+
+function bearerOf(request: FastifyRequest): string {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+function admitAdmin({ settings, vault }: Context, token: string): void {
+  if (!settings.ADMIN_TOKEN) throw new Failure(404, 'not_found');
+  const digest = (text: string): Buffer => Buffer.from(vault.hash('admin', text));
+  if (!timingSafeEqual(digest(token), digest(settings.ADMIN_TOKEN))) {
+    throw new Failure(401, 'admin_only');
+  }
+}
+
+export function guardAccess(api: Api, ctx: Context): void {
+  api.decorateRequest('user');
+  api.decorateRequest('sessionId', '');
+  api.decorateRequest('writeId', {
+    getter(): string {
+      const key = this.headers['idempotency-key'];
+      if (typeof key !== 'string') return randomUUID();
+      return ctx.vault.idFor('write', this.user.id, this.url, key, JSON.stringify(this.body));
+    },
+  });
+
+  api.addHook('onRoute', ({ config, url }) => {
+    if (!config?.access) throw new Error(`${url} declares no access level`);
+  });
+
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    const { access } = request.routeOptions.config;
+    if (access === 'admin') admitAdmin(ctx, bearerOf(request));
+    if (access !== 'user') return;
+    const session = await findSession(ctx, bearerOf(request));
+    if (!session) throw new Failure(401, 'unauthorized');
+    request.user = session.user;
+    request.sessionId = session.sessionId;
+  });
+}

@@ -1,0 +1,41 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { User } from '../../../services/server/account/user.ts';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** A route's `config`. A route without one stops the server from starting. */
+export const PUBLIC = { access: 'public' } as const;
+export const USER = { access: 'user' } as const;
+export const ADMIN = { access: 'admin' } as const;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: 'public' | 'user' | 'admin';
+  }
+
+  interface FastifyRequest {
+    /** On routes with `USER`. */
+    user: User;
+    sessionId: string;
+    /** The interface language that `Accept-Language` asks for. */
+    readonly language: string;
+    /**
+     * The id for the record that this call creates. A retry with the same `Idempotency-Key` and
+     * body gets the same id, so a use case that finds it taken returns that record.
+     */
+    readonly writeId: string;
+  }
+}

@@ -1,0 +1,38 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Failure } from '../../../services/server/failure.ts';
+import { describeProblem } from '../../../services/server/texts.ts';
+import type { ErrorBody } from '../../../shared/contracts/errors.ts';
+import { interfaceLanguageFor } from '../../../shared/messages/languages.ts';
+
+export function languageOf(request: FastifyRequest): string {
+  return interfaceLanguageFor(request.headers['accept-language']?.split(',') ?? []);
+}
+
+function asFailure(error: FastifyError | Failure): Failure {
+  if (error instanceof Failure) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 404) return new Failure(status, 'not_found');
+  if (status === 413) return new Failure(status, 'body_too_large');
+  if (status === 429) return new Failure(status, 'rate_limited');
+  if (status >= 500) return new Failure(status, 'try_later', { cause: error });
+  return new Failure(status, 'bad_request', { values: { cause: error.message } });
+}
+
+export function sendError(
+  error: FastifyError | Failure,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, extras } = asFailure(error);
+  const { values, fields, details, retryAfterSeconds, cause } = extras;
+  if (status >= 500) request.log.error({ err: cause, code }, 'call failed');
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  const language = languageOf(request);
+  const body: ErrorBody = { code, message: describeProblem(language, { code, values }), details };
+  if (fields) {
+    body.fields = Object.fromEntries(
+      Object.entries(fields).map(([name, problem]) => [name, describeProblem(language, problem)]),
+    );
+  }
+  reply.removeHeader('content-disposition').status(status).type('application/json').send(body);
+}

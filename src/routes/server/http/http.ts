@@ -1,0 +1,50 @@
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Context } from '../../../services/server/context.ts';
+import { MINUTE } from '../../../utils/instant.ts';
+import { RESOURCES } from '../resources.ts';
+import { guardAccess } from './access.ts';
+import type { Api } from './api.ts';
+import { languageOf, sendError } from './errors.ts';
+import { validateInput } from './input.ts';
+import { describeApi } from './openapi.ts';
+import { limitRate, protectOrigin } from './protection.ts';
+import { serveWebApp } from './web-app.ts';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+async function serveApi(api: Api, ctx: Context): Promise<void> {
+  api.decorateRequest('language', {
+    getter(): string {
+      return languageOf(this);
+    },
+  });
+  await limitRate(api, ctx.settings);
+  guardAccess(api, ctx);
+  validateInput(api);
+  // The route's pattern, as the address itself may hold search text.
+  api.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.debug({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'call');
+    done();
+  });
+  await describeApi(api);
+  for (const resource of RESOURCES) await api.register(async (scope: Api) => resource(scope, ctx));
+}
+
+export async function buildHttp(ctx: Context): Promise<Api> {
+  const loggerInstance: FastifyBaseLogger = ctx.log;
+  const http = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 5 * MINUTE,
+    // One hop only: whatever stands earlier in X-Forwarded-For was written by the caller.
+    trustProxy: ctx.settings.TRUST_PROXY && ((_address, hop) => hop === 0),
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+  http.setErrorHandler(sendError);
+  await protectOrigin(http, ctx.settings);
+  await http.register((api: Api) => serveApi(api, ctx), { prefix: '/api' });
+  await serveWebApp(http);
+  return http;
+}

@@ -1,0 +1,33 @@
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { readFileSync } from 'node:fs';
+import { packagePath } from '../../../services/server/paths.ts';
+import { errorSchema } from '../../../shared/contracts/errors.ts';
+import { PUBLIC, type Api } from './api.ts';
+
+export async function describeApi(api: Api): Promise<void> {
+  const { version } = JSON.parse(readFileSync(packagePath('package.json'), 'utf8')) as {
+    version: string;
+  };
+  const bearer = { type: 'http', scheme: 'bearer' } as const;
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Data Rights API', version },
+      components: { securitySchemes: { user: bearer, admin: bearer } },
+    },
+    transform(document) {
+      const { access = 'public' } = document.route.config ?? {};
+      const { response } = document.schema as { response?: object };
+      const schema = {
+        ...document.schema,
+        security: access === 'public' ? [] : [{ [access]: [] }],
+        response: { ...response, default: errorSchema },
+      };
+      return jsonSchemaTransform({ ...document, schema });
+    },
+  });
+  api.get('/openapi.json', { config: PUBLIC, schema: { summary: 'This description' } }, () =>
+    api.swagger(),
+  );
+}

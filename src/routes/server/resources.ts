@@ -1,0 +1,45 @@
+import type { Context } from '../../services/server/context.ts';
+import { aboutRoutes } from './about.routes.ts';
+import { adminActionsRoutes } from './admin-actions.routes.ts';
+import { adminAuthoritiesRoutes } from './admin-authorities.routes.ts';
+import { adminClaimsRoutes } from './admin-claims.routes.ts';
+import { adminCompaniesRoutes } from './admin-companies.routes.ts';
+import { adminJobsRoutes } from './admin-jobs.routes.ts';
+import { adminParticipationsRoutes } from './admin-participations.routes.ts';
+import { attachmentsRoutes } from './attachments.routes.ts';
+import { authRoutes } from './auth.routes.ts';
+import { authoritiesRoutes } from './authorities.routes.ts';
+import { claimsRoutes } from './claims.routes.ts';
+import { companiesRoutes } from './companies.routes.ts';
+import { complaintsRoutes } from './complaints.routes.ts';
+import { healthRoutes } from './health.routes.ts';
+import { monitoredEmailsRoutes } from './monitored-emails.routes.ts';
+import { participationsRoutes } from './participations.routes.ts';
+import { requestsRoutes } from './requests.routes.ts';
+import { secondFactorRoutes } from './second-factor.routes.ts';
+import { sessionsRoutes } from './sessions.routes.ts';
+import { usersRoutes } from './users.routes.ts';
+import type { Api } from './http/api.ts';
+
+export const RESOURCES: ((api: Api, ctx: Context) => void | Promise<void>)[] = [
+  aboutRoutes,
+  adminActionsRoutes,
+  adminAuthoritiesRoutes,
+  adminClaimsRoutes,
+  adminCompaniesRoutes,
+  adminJobsRoutes,
+  adminParticipationsRoutes,
+  attachmentsRoutes,
+  authRoutes,
+  authoritiesRoutes,
+  claimsRoutes,
+  companiesRoutes,
+  complaintsRoutes,
+  healthRoutes,
+  monitoredEmailsRoutes,
+  participationsRoutes,
+  requestsRoutes,
+  secondFactorRoutes,
+  sessionsRoutes,
+  usersRoutes,
+];

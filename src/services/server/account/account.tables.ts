@@ -1,0 +1,5 @@
+import type { UserRow } from '../database/columns.ts';
+
+export interface AccountTables {
+  sessions: UserRow & { tokenHash: string };
+}

@@ -1,0 +1,24 @@
+import type { Account, ProfileChange } from '../../../shared/contracts/users.contract.ts';
+import { COUNTRY_TIME_ZONES } from '../../../shared/rules/countries.ts';
+import type { Context } from '../context.ts';
+import { found } from '../failure.ts';
+import { findUser, type User } from './user.ts';
+
+export function accountOf({ id, profile, emailVerified, createdAt }: User): Account {
+  return { id, authId: id, ...profile, emailVerified, createdAt };
+}
+
+export function changeProfile(ctx: Context, { id }: User, change: ProfileChange): Promise<Account> {
+  return ctx.db.asUser(id, async (trx) => {
+    const user = found(await findUser(ctx, trx, id));
+    const profile = { ...user.profile, ...change };
+    if (change.country && change.country !== user.profile.country) {
+      profile.timeZone = change.timeZone ?? COUNTRY_TIME_ZONES[change.country];
+    }
+    if (profile.country !== 'DE') profile.region = null;
+    if (profile.address === '') profile.address = null;
+    const sealed = user.sealer.seal('users', id, profile);
+    await trx.updateTable('users').set({ sealed }).where('id', '=', id).execute();
+    return accountOf({ ...user, profile });
+  });
+}

@@ -1,0 +1,19 @@
+import type { Flag, UserRow } from './columns.ts';
+
+export interface UsersTable {
+  id: string;
+  emailHash: string;
+  emailVerified: Flag;
+  passwordHash: string;
+  wrappedKey: Buffer;
+  sealed: Buffer;
+  createdAt: string;
+}
+
+export interface CoreTables {
+  keyring: { name: 'lookup'; wrappedKey: Buffer };
+  users: UsersTable;
+  outbox: UserRow & { attempts: number; nextAttemptAt: string };
+  limits: { keyHash: string; userId: string | null; count: number; resetAt: string };
+  adminActions: { id: string; action: string; subject: string; createdAt: string };
+}

@@ -1,0 +1,67 @@
+import { Kysely, sql, type Transaction } from 'kysely';
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { Failure } from '../failure.ts';
+import type { Settings } from '../settings.ts';
+import { postgresDialect, sqliteDialect } from './dialects.ts';
+import type { Tables } from './tables.ts';
+
+/** The database or a transaction on it. */
+export type Sql = Kysely<Tables>;
+export type Trx = Transaction<Tables>;
+
+/**
+ * Inside a transaction use only its handle: on SQLite `sql` would wait for ever. Await no
+ * network, file or hashing work there, as every other caller waits too.
+ */
+export class Database {
+  readonly sql: Sql;
+  readonly kind: 'sqlite' | 'postgres';
+  readonly #followUps = new WeakMap<Trx, (() => void)[]>();
+
+  constructor({ DATABASE_URL, DATA_DIR }: Settings, log: Logger) {
+    this.kind = DATABASE_URL ? 'postgres' : 'sqlite';
+    const dialect = DATABASE_URL
+      ? postgresDialect(DATABASE_URL, log)
+      : sqliteDialect(join(DATA_DIR, 'data-rights.sqlite'));
+    this.sql = new Kysely<Tables>({ dialect });
+  }
+
+  /** A transaction that excludes every other one of this user, and fails once they are deleted. */
+  asUser<Result>(userId: string, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+    return this.#transact(async (trx) => {
+      const query = trx.selectFrom('users').select('id').where('id', '=', userId);
+      const user = await (this.kind === 'postgres' ? query.forUpdate() : query).executeTakeFirst();
+      if (!user) throw new Failure(401, 'unauthorized');
+      return work(trx);
+    });
+  }
+
+  /** A transaction that excludes every other one of the same name, on all replicas. */
+  exclusively<Result>(name: string, work: (trx: Trx) => Promise<Result>): Promise<Result> {
+    return this.#transact(async (trx) => {
+      if (this.kind === 'postgres') {
+        await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(trx);
+      }
+      return work(trx);
+    });
+  }
+
+  afterCommit(trx: Trx, followUp: () => void): void {
+    this.#followUps.get(trx)?.push(followUp);
+  }
+
+  close(): Promise<void> {
+    return this.sql.destroy();
+  }
+
+  async #transact<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {
+    const followUps: (() => void)[] = [];
+    const result = await this.sql.transaction().execute((trx) => {
+      this.#followUps.set(trx, followUps);
+      return work(trx);
+    });
+    for (const followUp of followUps) followUp();
+    return result;
+  }
+}

@@ -1,0 +1,16 @@
+import { randomUUID } from 'node:crypto';
+import type { Core } from '../core.ts';
+import type { Sql } from '../database/database.ts';
+
+/** `subject` names a catalogue entry or a record's id, never a person. */
+export async function logAdminAction(
+  { now }: Core,
+  sql: Sql,
+  action: string,
+  subject: string,
+): Promise<void> {
+  await sql
+    .insertInto('adminActions')
+    .values({ id: randomUUID(), action, subject, createdAt: now().toISOString() })
+    .execute();
+}

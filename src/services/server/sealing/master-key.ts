@@ -1,0 +1,19 @@
+import { hkdfSync, randomBytes } from 'node:crypto';
+import { decrypt, encrypt, KEY_BYTES } from './cipher.ts';
+
+/** Wraps the users' keys and the lookup key, and nothing else. */
+export class MasterKey {
+  readonly #key: Buffer;
+
+  constructor(secret: string) {
+    this.#key = Buffer.from(hkdfSync('sha256', secret, '', 'data-rights master key', KEY_BYTES));
+  }
+
+  wrap(owner: string, key: Buffer = randomBytes(KEY_BYTES)): Buffer {
+    return encrypt(this.#key, `key/${owner}`, key);
+  }
+
+  unwrap(owner: string, wrappedKey: Buffer): Buffer {
+    return decrypt(this.#key, `key/${owner}`, wrappedKey);
+  }
+}

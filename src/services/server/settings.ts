@@ -1,0 +1,112 @@
+import envPaths from 'env-paths';
+import { existsSync } from 'node:fs';
+import { isIPv4, isIPv6 } from 'node:net';
+import { resolve } from 'node:path';
+import * as z from 'zod/mini';
+import { SetupError } from './failure.ts';
+import { packagePath } from './paths.ts';
+
+const OPEN_DIRECTORY = 'https://github.com/datenanfragen/data/archive/refs/heads/master.tar.gz';
+
+const text = z.optional(z.string());
+const urlOf = (protocol: RegExp, error: string): z.ZodMiniOptional<z.ZodMiniURL> =>
+  z.optional(z.url({ protocol, error }));
+const webUrl = urlOf(/^https?$/, 'must be an http(s) address');
+const secret = (min: number): z.ZodMiniOptional<z.ZodMiniString> =>
+  z.optional(z.string().check(z.minLength(min, `must have at least ${min} characters`)));
+const numberFrom = (min: number, max: number): z.ZodMiniNumber => {
+  const error = `must be a number from ${min} to ${max}`;
+  return z.coerce.number(error).check(z.gte(min, error), z.lte(max, error));
+};
+
+const environmentSchema = z.object({
+  HOST: z._default(z.string(), '127.0.0.1'),
+  PORT: z._default(numberFrom(0, 65535).check(z.multipleOf(1, 'must be a whole number')), 3000),
+  PUBLIC_URL: webUrl,
+  DATA_DIR: text,
+  DATABASE_URL: z.optional(
+    z.string().check(z.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
+  ),
+  MASTER_KEY: secret(32),
+  ADMIN_TOKEN: text,
+  SMTP_URL: urlOf(/^smtps?$/, 'must be an smtp:// or smtps:// address'),
+  MAIL_FROM: text,
+  S3_BUCKET: text,
+  S3_ENDPOINT: webUrl,
+  AWS_REGION: text,
+  AWS_ACCESS_KEY_ID: text,
+  AWS_SECRET_ACCESS_KEY: text,
+  DIRECTORY_SOURCE: z._default(z.string(), OPEN_DIRECTORY),
+  LEAK_PROVIDER: z.optional(z.enum(['xposedornot', 'hibp'], 'must be xposedornot or hibp')),
+  LEAK_PROVIDER_URL: webUrl,
+  HIBP_API_KEY: text,
+  TRUST_PROXY: z._default(z.stringbool('must be true or false'), false),
+  RATE_LIMIT_FACTOR: z._default(numberFrom(0.01, 1e9), 1),
+  LOG_LEVEL: z._default(
+    z.enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    ),
+    'info',
+  ),
+  OPERATOR_NAME: text,
+  OPERATOR_ADDRESS: text,
+  OPERATOR_EMAIL: text,
+});
+
+export type Settings = z.infer<typeof environmentSchema> & {
+  PUBLIC_URL: string;
+  DATA_DIR: string;
+  LEAK_PROVIDER: 'xposedornot' | 'hibp';
+};
+
+function isLoopback(host: string): boolean {
+  return ['localhost', '::1', '[::1]'].includes(host) || (isIPv4(host) && host.startsWith('127.'));
+}
+
+function defaultDataDir(): string {
+  const isCheckout = existsSync(packagePath('angular.json'));
+  return isCheckout ? packagePath('.data') : envPaths('gdpr-data-rights', { suffix: '' }).data;
+}
+
+function missingSettings(settings: Settings): string[] {
+  const isPublic =
+    settings.TRUST_PROXY ||
+    !isLoopback(settings.HOST) ||
+    !isLoopback(new URL(settings.PUBLIC_URL).hostname);
+  const needs: [name: keyof Settings, when: unknown, reason: string][] = [
+    ['MASTER_KEY', settings.DATABASE_URL ?? settings.S3_BUCKET, 'with PostgreSQL or S3'],
+    ['SMTP_URL', isPublic, 'when HOST or PUBLIC_URL is not loopback, or TRUST_PROXY is on'],
+    ['MAIL_FROM', settings.SMTP_URL, 'with SMTP_URL'],
+    ['S3_BUCKET', settings.S3_ENDPOINT, 'with S3_ENDPOINT'],
+    ['HIBP_API_KEY', settings.LEAK_PROVIDER === 'hibp', 'with LEAK_PROVIDER=hibp'],
+  ];
+  return needs
+    .filter(([name, when]) => when && !settings[name])
+    .map(([name, , reason]) => `${name} is required ${reason}`);
+}
+
+function refuse(faults: string[]): never {
+  throw new SetupError(`The settings need correcting:\n- ${faults.join('\n- ')}`);
+}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim()]);
+  const parsed = environmentSchema.safeParse(
+    Object.fromEntries(given.filter(([, value]) => value)),
+  );
+  if (!parsed.success) {
+    refuse(parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`));
+  }
+  const { HOST, PORT, PUBLIC_URL, DATA_DIR, LEAK_PROVIDER, HIBP_API_KEY } = parsed.data;
+  const publicUrl = PUBLIC_URL ?? `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`;
+  if (!URL.canParse(publicUrl)) refuse(['HOST must be a host name or an IP address']);
+  const settings = {
+    ...parsed.data,
+    PUBLIC_URL: publicUrl.replace(/\/+$/, ''),
+    DATA_DIR: resolve(DATA_DIR ?? defaultDataDir()),
+    LEAK_PROVIDER: LEAK_PROVIDER ?? (HIBP_API_KEY ? 'hibp' : 'xposedornot'),
+  };
+  const missing = missingSettings(settings);
+  return missing.length > 0 ? refuse(missing) : settings;
+}

@@ -1,0 +1,36 @@
+import { IntlMessageFormat } from 'intl-messageformat';
+import type { Day } from './day.ts';
+import { memoize } from './memoize.ts';
+
+export type Values = Record<string, string | number | boolean>;
+
+/** Languages whose bare code would give American or Brazilian forms. */
+const EUROPEAN_LOCALES: Record<string, string> = { en: 'en-GB', pt: 'pt-PT' };
+
+export function localeOf(language: string): string {
+  return EUROPEAN_LOCALES[language] ?? language;
+}
+
+const messageFormat = memoize((language: string) =>
+  memoize(
+    (template: string) =>
+      new IntlMessageFormat(template, localeOf(language), undefined, { ignoreTag: true }),
+  ),
+);
+
+/** Fills an ICU template. Values are inserted as they are and never read as a template. */
+export function formatMessage(language: string, template: string, values?: Values): string {
+  if (!template.includes('{')) return template;
+  return String(messageFormat(language)(template).format(values));
+}
+
+const dayFormat = memoize((language: string) =>
+  memoize(
+    (dateStyle: 'long' | 'medium') =>
+      new Intl.DateTimeFormat(localeOf(language), { dateStyle, timeZone: 'UTC' }),
+  ),
+);
+
+export function formatDay(language: string, day: Day, style: 'long' | 'medium' = 'long'): string {
+  return dayFormat(language)(style).format(new Date(day));
+}

@@ -1,0 +1,74 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startServer } from './server.ts';
+
+export { expect };
+
+export const test = base.extend({
+  /** Settings for the server; override it as a fixture to start a stand-in first. */
+  serverEnv: [{}, { option: true }],
+
+  server: async ({ serverEnv }, use) => {
+    const server = await startServer(serverEnv);
+    await use(server);
+    await server.stop();
+  },
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  /** Fails the test on a script error, a missing text or a breach of the Content-Security-Policy. */
+  page: async ({ page }, use) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => {
+      const isFault = message.type() === 'error' || message.text().includes('Missing translation');
+      if (isFault && !message.text().startsWith('Failed to load resource'))
+        faults.push(message.text());
+    });
+    await use(page);
+    expect(faults).toEqual([]);
+  },
+
+  /** Opens the app at `path`, signed in as a user from `server.signUp()`. */
+  openAs: ({ page }, use) =>
+    use(async (user, path = '/requests') => {
+      await page.goto('/icons/icon.svg');
+      await page.evaluate((token) => {
+        localStorage.setItem('CapacitorStorage.session:token', JSON.stringify(token));
+      }, user.token);
+      await page.goto(path);
+    }),
+
+  /** The screen in front: Ionic keeps the visited ones in the document. */
+  front: ({ page }, use) =>
+    use(page.locator('.ion-page:not(.ion-page-hidden):has(> app-page)').last()),
+
+  /** Puts server and browser at the same instant. Call it before signing up. */
+  travelTo: ({ page, server }, use) =>
+    use(async (instant) => {
+      server.clock.set(instant);
+      await page.clock.setSystemTime(instant);
+    }),
+});
+
+export async function settled(page) {
+  await expect(page.locator('.ion-page-invisible, .skeleton:visible')).toHaveCount(0);
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(({ effect }) => effect.getTiming().iterations !== Infinity)
+        .map(({ finished }) => finished),
+    ),
+  );
+}
+
+export async function expectAccessible(page) {
+  await settled(page);
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
+    [],
+  );
+}
