@@ -1,0 +1,42 @@
+import { Component, input } from '@angular/core';
+import { FieldNotes } from './field-notes.ts';
+import { Field, type Option } from './field.ts';
+
+/** Any number of the options, kept in their order. */
+@Component({
+  selector: 'app-check-list-field',
+  imports: [FieldNotes],
+  template: `
+    <fieldset class="stack tight" [attr.aria-describedby]="notesId">
+      <legend class="field-label">{{ label() }}</legend>
+      <app-field-notes [id]="notesId" [error]="error()" [hint]="hint()" />
+      <div class="rows">
+        @for (option of options(); track option.value) {
+          <label class="row">
+            <input
+              type="checkbox"
+              [checked]="field()().value().includes(option.value)"
+              (change)="toggle(option.value)"
+            />
+            <span class="grow">
+              {{ option.label }}
+              @if (option.hint) {
+                <span class="small">{{ option.hint }}</span>
+              }
+            </span>
+          </label>
+        }
+      </div>
+    </fieldset>
+  `,
+})
+export class CheckListField extends Field<string[]> {
+  readonly options = input.required<Option[]>();
+
+  protected toggle(toggled: string): void {
+    const values = this.options().map(({ value }) => value);
+    this.field()().value.update((ticked) =>
+      values.filter((value) => ticked.includes(value) !== (value === toggled)),
+    );
+  }
+}

@@ -1,0 +1,104 @@
+import {
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  signal,
+  untracked,
+} from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { Title } from '@angular/platform-browser';
+import { IonBackButton } from '@ionic/angular/ion-back-button';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonRefresher } from '@ionic/angular/ion-refresher';
+import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { cloudOfflineOutline } from 'ionicons/icons';
+import { ApiClient } from '../../../services/app/api/api-client.ts';
+import type { Loadable } from '../../../services/app/api/query.ts';
+import { AppState } from '../../../services/app/device/app-state.ts';
+import { DeviceNetwork } from '../../../services/app/device/network.ts';
+import { EmptyState } from './empty-state.ts';
+import { Notice } from './notice.ts';
+
+/**
+ * The frame of every screen. It loads `data` whenever the screen is shown, resumed, pulled or back
+ * online, and draws the loading, error and offline states. Slots: `[actions]` and `[footer]`.
+ */
+@Component({
+  selector: 'app-page',
+  imports: [
+    EmptyState,
+    IonBackButton,
+    IonButton,
+    IonContent,
+    IonRefresher,
+    IonRefresherContent,
+    Notice,
+    TranslocoPipe,
+  ],
+  templateUrl: './page.html',
+  styleUrl: './page.css',
+})
+export class Page {
+  readonly heading = input.required<string>();
+  /** Where Back leads when the screen was opened directly. A tab's first screen has none. */
+  readonly back = input<string>();
+  readonly data = input<Loadable[]>([]);
+
+  readonly #shown = signal(false);
+  protected readonly outage = inject(ApiClient).outage;
+  protected readonly missing = computed(() =>
+    this.data().filter(({ value }) => value() === undefined),
+  );
+  protected readonly failure = computed(() =>
+    this.missing()
+      .map(({ error }) => error())
+      .find(Boolean),
+  );
+  protected readonly stale = computed(() => this.data().some(({ error }) => error()));
+  protected readonly failureIcon = cloudOfflineOutline;
+
+  constructor() {
+    this.#followVisibility();
+    const title = inject(Title);
+    const { online } = inject(DeviceNetwork);
+    effect(() => {
+      if (this.#shown()) title.setTitle(`${this.heading()} · Data Rights`);
+    });
+    effect(() => {
+      online();
+      if (this.#shown() && this.data().length > 0) untracked(() => void this.refresh());
+    });
+    inject(AppState)
+      .resumed.pipe(takeUntilDestroyed())
+      .subscribe(() => {
+        if (this.#shown()) void this.refresh();
+      });
+  }
+
+  protected async refresh(refresher?: IonRefresher): Promise<void> {
+    await Promise.all(this.data().map((query) => query.refresh()));
+    await refresher?.complete();
+  }
+
+  /** Ionic keeps visited screens in the document, and tells the screen's own element. */
+  #followVisibility(): void {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    const listening = new AbortController();
+    for (const [type, shown] of [
+      ['ionViewWillEnter', true],
+      ['ionViewWillLeave', false],
+    ] as const) {
+      const follow = ({ target }: Event): void => {
+        if (target === host.parentElement) this.#shown.set(shown);
+      };
+      document.addEventListener(type, follow, { capture: true, signal: listening.signal });
+    }
+    inject(DestroyRef).onDestroy(() => listening.abort());
+  }
+}

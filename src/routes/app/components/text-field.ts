@@ -1,0 +1,63 @@
+import { Component, computed, input, signal } from '@angular/core';
+import { FormField } from '@angular/forms/signals';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { FieldNotes } from './field-notes.ts';
+import { Field } from './field.ts';
+
+type Kind = 'text' | 'multiline' | 'email' | 'url' | 'password' | 'date' | 'digits';
+
+const KEYPADS: Partial<Record<Kind, string>> = { email: 'email', url: 'url', digits: 'numeric' };
+
+@Component({
+  selector: 'app-text-field',
+  imports: [FieldNotes, FormField, TranslocoPipe],
+  host: { class: 'stack tight' },
+  template: `
+    <div class="cluster apart">
+      <label class="field-label" [for]="id">{{ label() }}</label>
+      @if (kind() === 'password') {
+        <button type="button" class="link" (click)="revealed.set(!revealed())">
+          {{ (revealed() ? 'common.hide' : 'common.show') | transloco }}
+        </button>
+      }
+    </div>
+    @if (kind() === 'multiline') {
+      <textarea
+        class="control"
+        rows="3"
+        [id]="id"
+        [formField]="field()"
+        [attr.autocomplete]="autocomplete()"
+        [attr.aria-invalid]="!!error()"
+        [attr.aria-describedby]="notesId"
+      ></textarea>
+    } @else {
+      <input
+        class="control"
+        [id]="id"
+        [type]="type()"
+        [formField]="field()"
+        [attr.inputmode]="keypads[kind()]"
+        [attr.autocapitalize]="kind() === 'text' ? null : 'off'"
+        [attr.spellcheck]="kind() === 'text' ? null : false"
+        [attr.autocomplete]="autocomplete()"
+        [attr.aria-invalid]="!!error()"
+        [attr.aria-describedby]="notesId"
+      />
+    }
+    <app-field-notes [id]="notesId" [error]="error()" [hint]="hint()" />
+  `,
+  styles: '.link { margin-block: -11px; justify-content: end; font-size: 0.875rem; }',
+})
+export class TextField extends Field<string> {
+  readonly kind = input<Kind>('text');
+  readonly autocomplete = input('off');
+
+  protected readonly keypads = KEYPADS;
+  protected readonly revealed = signal(false);
+  // An address is typed as text: `type="email"` would rewrite a domain with accents.
+  protected readonly type = computed(() => {
+    const kind = this.kind();
+    return kind === 'date' || (kind === 'password' && !this.revealed()) ? kind : 'text';
+  });
+}

@@ -1,0 +1,16 @@
+import { Component } from '@angular/core';
+import { TranslocoPipe } from '@jsverse/transloco';
+
+/** The law behind a statement, for those who ask. Article numbers stand only here and in letters. */
+@Component({
+  selector: 'app-why-note',
+  imports: [TranslocoPipe],
+  template: `
+    <details>
+      <summary>{{ 'common.why' | transloco }}</summary>
+      <div class="small stack tight"><ng-content /></div>
+    </details>
+  `,
+  styles: 'summary { font-size: 0.875rem; }',
+})
+export class WhyNote {}

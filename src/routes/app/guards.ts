@@ -1,0 +1,25 @@
+import { inject } from '@angular/core';
+import { Router, type CanActivateFn } from '@angular/router';
+import { AccountState } from '../../services/app/account/account.state.ts';
+import { Session } from '../../services/app/session.ts';
+
+export const signedIn: CanActivateFn = async (_route, { url }) => {
+  const { query } = inject(AccountState);
+  const session = inject(Session);
+  const welcome = inject(Router).createUrlTree(['/welcome'], {
+    queryParams: url === '/requests' ? {} : { next: url },
+  });
+  if (!session.token) return welcome;
+  if (!query.value()) await query.refresh();
+  const account = query.value();
+  if (account) await session.claimForms(account.id);
+  return account ? true : welcome;
+};
+
+export const profileComplete: CanActivateFn = () => {
+  const account = inject(AccountState).query.value();
+  return Boolean(account?.fullName && account.country) || inject(Router).parseUrl('/setup');
+};
+
+export const signedOut: CanActivateFn = () =>
+  !inject(AccountState).query.value() || inject(Router).parseUrl('/requests');

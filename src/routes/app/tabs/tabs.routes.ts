@@ -1,0 +1,21 @@
+import type { Routes } from '@angular/router';
+import { claimRoutes } from '../claims/claims.routes.ts';
+import { complaintRoutes } from '../complaints/complaints.routes.ts';
+import { discoverRoutes } from '../discover/discover.routes.ts';
+import { leakRoutes } from '../leaks/leaks.routes.ts';
+import { profileRoutes } from '../profile/profile.routes.ts';
+import { requestRoutes } from '../requests/requests.routes.ts';
+import { Tabs } from './tabs.ts';
+
+export const tabRoutes: Routes = [
+  {
+    path: '',
+    component: Tabs,
+    children: [
+      { path: 'requests', children: [...complaintRoutes, ...discoverRoutes, ...requestRoutes] },
+      { path: 'leaks', children: leakRoutes },
+      { path: 'claims', children: claimRoutes },
+      { path: 'profile', children: profileRoutes },
+    ],
+  },
+];

@@ -1,0 +1,120 @@
+:where(button, input, select, textarea) {
+  color: inherit;
+  font: inherit;
+}
+:where(button) {
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: pointer;
+}
+:where(fieldset, legend) {
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+:focus-visible {
+  outline: 3px solid var(--accent);
+  outline-offset: 1px;
+}
+:is(h1, main, .ion-page):focus-visible {
+  outline: none;
+}
+input:is([type='checkbox'], [type='radio']) {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  margin: 0;
+  accent-color: var(--accent);
+}
+
+.field-label {
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+legend.field-label {
+  margin-bottom: 8px;
+}
+.control {
+  width: 100%;
+  min-height: 48px;
+  padding: 11px 14px;
+  border: 1px solid var(--outline);
+  border-radius: var(--radius-small);
+  background: var(--surface);
+  scroll-margin-block: 96px;
+}
+.control::placeholder {
+  color: var(--ink-soft);
+}
+.control[aria-invalid='true'] {
+  border-color: var(--danger);
+  box-shadow: 0 0 0 1px var(--danger);
+}
+textarea.control {
+  min-height: 5.5rem;
+  field-sizing: content;
+  resize: vertical;
+}
+
+/* A quiet action inside a card or a sentence. */
+.link,
+summary {
+  width: fit-content;
+  min-height: 44px;
+  align-content: center;
+  color: var(--accent);
+  font-weight: 600;
+  text-align: start;
+  cursor: pointer;
+}
+.link {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  min-width: 44px;
+  text-decoration: none;
+}
+.link ion-icon {
+  flex: none;
+  font-size: 20px;
+}
+:is(.link, summary, .chip):active {
+  opacity: 0.6;
+}
+
+/* One of a few choices or filters: a label around a radio button, or a button with aria-pressed. */
+.chip {
+  position: relative;
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  min-width: 56px;
+  min-height: 44px;
+  padding: 4px 16px;
+  border: 1px solid var(--outline);
+  border-radius: 22px;
+  background: var(--surface);
+  font-size: 0.9375rem;
+  font-weight: 600;
+  cursor: pointer;
+}
+.chip:is([aria-pressed='true'], :has(:checked)) {
+  border-color: var(--accent);
+  background: var(--accent-tint);
+  box-shadow: 0 0 0 1px var(--accent);
+  color: var(--accent);
+}
+.chip:has(:focus-visible) {
+  outline: 3px solid var(--accent);
+  outline-offset: 2px;
+}
+.chip input[type] {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+  cursor: pointer;
+}

@@ -1,0 +1,71 @@
+:root,
+:root.ios,
+:root.md {
+  --ion-font-family: var(--font);
+  --ion-background-color: var(--ground);
+  --ion-text-color: var(--ink);
+  --ion-border-color: var(--line);
+  --ion-toolbar-background: var(--ground);
+  --ion-toolbar-color: var(--ink);
+  --ion-overlay-background-color: var(--surface);
+  --ion-tab-bar-background: var(--surface);
+  --ion-tab-bar-border-color: var(--line);
+  --ion-tab-bar-color: var(--ink-soft);
+  --ion-tab-bar-color-selected: var(--accent);
+  --ion-color-primary: var(--accent);
+  --ion-color-primary-contrast: var(--on-accent);
+  --ion-color-primary-shade: var(--accent);
+  --ion-color-primary-tint: var(--accent);
+  --ion-color-danger: var(--danger);
+  --ion-color-danger-contrast: var(--surface);
+  --ion-color-danger-shade: var(--danger);
+  --ion-color-danger-tint: var(--danger);
+  --ion-text-color-step-150: var(--ink);
+  --ion-text-color-step-400: var(--ink-soft);
+  --ion-text-color-step-450: var(--ink-soft);
+}
+
+ion-button {
+  --border-radius: var(--radius-small);
+  --border-width: 1px;
+  --box-shadow: none;
+  --padding-top: 8px;
+  --padding-bottom: 8px;
+  min-height: 48px;
+  margin: 0;
+  font-size: 1rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+}
+ion-button[fill='clear'] {
+  --border-width: 0;
+}
+ion-button.ion-focused {
+  border-radius: var(--radius-small);
+  outline: 3px solid var(--accent);
+  outline-offset: 2px;
+}
+ion-button[aria-busy='true'] {
+  opacity: 0.6;
+}
+ion-toggle {
+  --track-background: var(--outline);
+}
+ion-toggle::part(label) {
+  white-space: normal;
+}
+ion-toast {
+  --background: var(--ink);
+  --color: var(--ground);
+  --button-color: var(--ground);
+  --border-radius: var(--radius-small);
+}
+ion-alert.ios,
+ion-alert.md {
+  --background: var(--surface);
+}
+ion-alert.md .alert-button.alert-button {
+  min-height: 44px;
+  text-transform: none;
+}

@@ -1,0 +1,57 @@
+import { Service } from '@angular/core';
+import { Preferences } from '@capacitor/preferences';
+
+/**
+ * A key's prefix says when it is wiped: `session` at sign-out and on 401, `form` at sign-out and
+ * when another account signs in, `device` never.
+ */
+export type Lifetime = 'device' | 'form' | 'session';
+export type StorageKey = `${Lifetime}:${string}`;
+
+/** Preferences, read once at start so that screens can show what is stored without waiting. */
+@Service()
+export class DeviceStorage {
+  readonly #texts = new Map<string, string>();
+  readonly #closed = new Set<string>();
+
+  async load(): Promise<void> {
+    const { keys } = await Preferences.keys();
+    await Promise.all(
+      keys.map(async (key) => {
+        const { value } = await Preferences.get({ key });
+        if (value !== null) this.#texts.set(key, value);
+      }),
+    );
+  }
+
+  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- the key's owner knows what it stored
+  get<Value>(key: StorageKey): Value | undefined {
+    const text = this.#texts.get(key);
+    return text === undefined ? undefined : (JSON.parse(text) as Value);
+  }
+
+  async set(key: StorageKey, value: unknown): Promise<void> {
+    const text = JSON.stringify(value);
+    if (this.#texts.get(key) === text || this.#closed.has(key.replace(/:.*/, ''))) return;
+    this.#texts.set(key, text);
+    // With the browser's storage full, the value lives on in memory and the older copy goes.
+    await Preferences.set({ key, value: text }).catch(() => Preferences.remove({ key }));
+  }
+
+  async remove(key: StorageKey): Promise<void> {
+    this.#texts.delete(key);
+    await Preferences.remove({ key });
+  }
+
+  async wipe(lifetime: Lifetime): Promise<void> {
+    const { keys } = await Preferences.keys();
+    const known = [...keys, ...this.#texts.keys()].filter((key) => key.startsWith(`${lifetime}:`));
+    await Promise.all(known.map((key) => this.remove(key as StorageKey)));
+  }
+
+  /** Wipes, and takes no such key until the app loads again: a late answer must not write it back. */
+  close(lifetime: Lifetime): Promise<void> {
+    this.#closed.add(lifetime);
+    return this.wipe(lifetime);
+  }
+}

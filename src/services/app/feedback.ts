@@ -1,0 +1,37 @@
+import { inject, Injector, Service } from '@angular/core';
+import { SECOND } from '../../utils/instant.ts';
+import { ApiError } from './api/api-error.ts';
+import { Language } from './language.ts';
+
+@Service()
+export class Feedback {
+  readonly #injector = inject(Injector);
+  readonly #language = inject(Language);
+
+  /** Shows a sentence at the top for a moment, clear of the footer's button. */
+  async toast(message: string): Promise<void> {
+    const { ToastController } = await import('@ionic/angular/toast-controller');
+    const toasts = this.#injector.get(ToastController);
+    await (await toasts.getTop())?.dismiss();
+    const toast = await toasts.create({
+      message,
+      duration: 4 * SECOND,
+      position: 'top',
+      swipeGesture: 'vertical',
+    });
+    await toast.present();
+  }
+
+  /** Runs an action outside a form. Gives whether it worked, and shows a failed call as a toast. */
+  async attempt(action: () => Promise<unknown>, doneKey?: string): Promise<boolean> {
+    try {
+      await action();
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      await this.toast(error.message);
+      return false;
+    }
+    if (doneKey) void this.toast(this.#language.translate(doneKey));
+    return true;
+  }
+}
