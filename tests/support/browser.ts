@@ -52,7 +52,9 @@ export const test = base.extend({
 });
 
 export async function settled(page) {
-  await expect(page.locator('.ion-page-invisible, .skeleton:visible')).toHaveCount(0);
+  await expect(page.locator('.ion-page-invisible, .ripple-effect, .skeleton:visible')).toHaveCount(
+    0,
+  );
   await page.evaluate(() =>
     Promise.allSettled(
       document
