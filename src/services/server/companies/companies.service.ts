@@ -1,0 +1,21 @@
+import type { Company } from '../../../shared/contracts/companies.contract.ts';
+import type { User } from '../account/user.ts';
+import type { Context } from '../context.ts';
+import { found } from '../failure.ts';
+import { listCustomCompanies } from './custom-companies.service.ts';
+
+/** Companies of the catalogue or the user's own, by the ids asked for. Not for a transaction. */
+export async function getCompanies(
+  ctx: Context,
+  user: User,
+  ids: string[],
+): Promise<Map<string, Company>> {
+  const listed = await ctx.catalogue.byIds(ids);
+  const others = ids.filter((id) => !listed.has(id));
+  const own = await listCustomCompanies(ctx, user, others);
+  return new Map([...listed, ...own.map((company) => [company.id, company] as const)]);
+}
+
+export async function getCompany(ctx: Context, user: User, id: string): Promise<Company> {
+  return found((await getCompanies(ctx, user, [id])).get(id));
+}

@@ -1,0 +1,43 @@
+import type { Company } from '../../../shared/contracts/companies.contract.ts';
+import { registrableDomain } from '../../../utils/domain.ts';
+
+type Given = Pick<Company, 'id' | 'name' | 'origin'> & {
+  [Field in keyof Company]?: Company[Field] | null;
+};
+
+/** The wished channel if its recipient is known, or else the easiest one that is. */
+function bestChannel({ channel, privacyEmail, formUrl, address }: Given): Company['channel'] {
+  const recipients = { email: privacyEmail, form: formUrl, post: address };
+  return [channel, ...(['email', 'form', 'post'] as const)].find((c) => c && recipients[c]) ?? null;
+}
+
+/** Fills in all that follows from what is known of a company. */
+export function completeCompany(given: Given): Company {
+  const sites = [given.domain, given.website, ...(given.domains ?? [])];
+  const domains = [...new Set(sites.flatMap((site) => (site && registrableDomain(site)) || []))];
+  const custom = given.origin === 'custom';
+  return {
+    id: given.id,
+    slug: custom ? null : given.id,
+    name: given.name,
+    displayName: given.displayName ?? given.name,
+    brands: given.brands ?? [],
+    domain: domains[0] ?? '',
+    domains,
+    website: given.website ?? null,
+    privacyEmail: given.privacyEmail ?? null,
+    formUrl: given.formUrl ?? null,
+    address: given.address ?? null,
+    leadAuthorityCountry: given.leadAuthorityCountry ?? null,
+    countries: given.countries ?? [],
+    channel: bestChannel(given),
+    language: given.language ?? null,
+    identifiers: given.identifiers ?? [],
+    quality: given.quality ?? null,
+    sources: given.sources ?? [],
+    origin: given.origin,
+    retired: given.retired ?? false,
+    custom,
+    ownerUserId: given.ownerUserId ?? null,
+  };
+}

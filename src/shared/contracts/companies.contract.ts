@@ -1,0 +1,143 @@
+import * as z from 'zod/mini';
+import { failsAs } from './errors.ts';
+import { emailSchema, idSchema, line, paragraphs, webUrlSchema } from './fields.ts';
+
+export const MIN_QUERY_LENGTH = 2;
+export const MAX_COMPANIES_PER_LOOKUP = 1000;
+
+export const COMPANY_CHANNELS = ['email', 'form', 'post'] as const;
+export const COMPANY_QUALITIES = ['tested', 'verified', 'imported', 'scraped'] as const;
+
+/** Each has a label at `companies.identifier.<kind>`, but for `other`. */
+export const IDENTIFIER_KINDS = [
+  'email',
+  'address',
+  'birthdate',
+  'phone',
+  'customerNumber',
+  'username',
+  'other',
+] as const;
+export type IdentifierKind = (typeof IDENTIFIER_KINDS)[number];
+
+/** What a company needs to find someone, beside their name. `label` is set for `other` only. */
+const neededIdentifierSchema = z.object({
+  kind: z.enum(IDENTIFIER_KINDS),
+  label: z.nullable(z.string()),
+  required: z.boolean(),
+});
+export type NeededIdentifier = z.infer<typeof neededIdentifierSchema>;
+
+export const companySchema = z.object({
+  /** The slug, or a UUID for a custom company. */
+  id: z.string(),
+  slug: z.nullable(z.string()),
+  /** The legal name. */
+  name: z.string(),
+  /** The brand that people know. In a search result, the one that matched. */
+  displayName: z.string(),
+  brands: z.array(z.string()),
+  /** The first of `domains`, or ''. */
+  domain: z.string(),
+  domains: z.array(z.string()),
+  website: z.nullable(z.string()),
+  privacyEmail: z.nullable(z.string()),
+  formUrl: z.nullable(z.string()),
+  /** Lines of the postal address, without the name. */
+  address: z.nullable(z.string()),
+  /** The country of seat, anywhere in the world (ISO 3166). Null if unknown. */
+  leadAuthorityCountry: z.nullable(z.string()),
+  /** The countries served. Empty: everywhere. */
+  countries: z.array(z.string()),
+  /** The best way to write. Its recipient is always set. Null: only a website is known. */
+  channel: z.nullable(z.enum(COMPANY_CHANNELS)),
+  /** The language that the company asks for. */
+  language: z.nullable(z.string()),
+  identifiers: z.array(neededIdentifierSchema),
+  quality: z.nullable(z.enum(COMPANY_QUALITIES)),
+  sources: z.array(z.string()),
+  origin: z.enum(['starter', 'directory', 'operator', 'custom']),
+  /** No longer offered, but still readable for the requests that name it. */
+  retired: z.boolean(),
+  custom: z.boolean(),
+  ownerUserId: z.nullable(z.string()),
+});
+export type Company = z.infer<typeof companySchema>;
+
+/** `GET /companies`. Without `q`: the most popular companies of the user's country. */
+export const companyQuerySchema = z.object({
+  q: z.optional(
+    line(0, 2000).check(
+      z.refine((text) => !text || text.length >= MIN_QUERY_LENGTH, failsAs('query_too_short')),
+    ),
+  ),
+});
+
+/** A field that a form may leave empty. */
+function blankOr(schema: z.ZodMiniString<string>): z.ZodMiniType<string | null | undefined> {
+  const blankToNull = (value: unknown): unknown =>
+    typeof value === 'string' && !value.trim() ? null : value;
+  return z.optional(z.pipe(z.transform(blankToNull), z.nullable(schema)));
+}
+
+export const customCompanyFields = {
+  name: line(2, 200),
+  privacyEmail: blankOr(emailSchema),
+  formUrl: blankOr(webUrlSchema),
+  /** A site or its domain. */
+  domain: blankOr(webUrlSchema),
+  address: blankOr(paragraphs(1, 300)),
+};
+
+/** `POST /companies`, `PUT /companies/{id}`. */
+export const customCompanySchema = z.object(customCompanyFields).check(
+  z.refine(({ privacyEmail, formUrl, address }) => Boolean(privacyEmail ?? formUrl ?? address), {
+    ...failsAs('contact_needed'),
+    path: ['privacyEmail'],
+  }),
+);
+export type CustomCompanyInput = z.infer<typeof customCompanySchema>;
+
+/** `POST /companies/lookup` gives the companies in this order, and leaves out unknown ids. */
+export const companyLookupSchema = z.object({
+  ids: z.array(idSchema).check(z.maxLength(MAX_COMPANIES_PER_LOOKUP)),
+});
+
+/** Each has a title at `companies.pack.<kind>`. */
+export const PACK_KINDS = [
+  'credit-agencies',
+  'address-brokers',
+  'social-media',
+  'ad-trackers',
+  'entertainment',
+  'finance',
+  'telecommunication',
+  'commerce',
+] as const;
+export type PackKind = (typeof PACK_KINDS)[number];
+
+/** `GET /company-packs` gives those for the user's country. */
+export const companyPackSchema = z.object({
+  kind: z.enum(PACK_KINDS),
+  /** They may hold data on anyone, so it makes sense to write to all of them. */
+  writeToAll: z.boolean(),
+  companies: z.array(companySchema),
+});
+export type CompanyPack = z.infer<typeof companyPackSchema>;
+
+/**
+ * `GET /company-domains`: each registrable domain with the company that it means in the user's
+ * country, as `[domain, id, displayName]`.
+ */
+export const domainIndexSchema = z.array(z.tuple([z.string(), z.string(), z.string()]));
+export type DomainIndex = z.infer<typeof domainIndexSchema>;
+
+/** Each has a label at `companies.report.<problem>`. */
+export const REPORT_PROBLEMS = ['email', 'form', 'address', 'other'] as const;
+
+/** `POST /companies/{id}/reports`, for a company of the catalogue. */
+export const companyReportInputSchema = z.object({
+  problem: z._default(z.enum(REPORT_PROBLEMS), 'other'),
+  note: blankOr(paragraphs(1, 1000)),
+});
+export type CompanyReportInput = z.infer<typeof companyReportInputSchema>;
