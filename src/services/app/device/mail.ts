@@ -1,0 +1,19 @@
+import { Service } from '@angular/core';
+import { isNative } from './platform.ts';
+
+const DESKTOP_LINK_LENGTH = 1800;
+const PHONE_LINK_LENGTH = 100_000;
+
+@Service()
+export class DeviceMail {
+  /** Counted after encoding. Desktop mail programs fail near 2,000 characters. */
+  readonly maxLinkLength =
+    isNative || /Android|iPhone|iPad/.test(navigator.userAgent)
+      ? PHONE_LINK_LENGTH
+      : DESKTOP_LINK_LENGTH;
+
+  /** No platform says whether a mail app opened, or whether the mail was sent. */
+  open(mailtoUrl: string): void {
+    Object.assign(document.createElement('a'), { href: mailtoUrl }).click();
+  }
+}

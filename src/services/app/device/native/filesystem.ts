@@ -1,0 +1,35 @@
+import { Directory, Filesystem } from '@capacitor/filesystem';
+
+/** The cache is the one folder of the app that Android lets it share from, and is never backed up. */
+const directory = Directory.Cache;
+const OUTGOING = 'outgoing';
+
+/** A multiple of 3, so that the parts need no padding. A whole export would not fit the bridge. */
+const PART_BYTES = 3 * 1024 * 1024;
+
+function base64Of(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).replace(/^.*,/, ''));
+    reader.onerror = () => reject(new Error('The file could not be read'));
+    reader.readAsDataURL(blob);
+  });
+}
+
+/** Gives the file's `file://` address. */
+export async function writeOutgoing(folder: string, name: string, blob: Blob): Promise<string> {
+  const path = `${OUTGOING}/${folder}/${name.replace(/[^\p{L}\p{N}._-]+/gu, '-')}`;
+  const data = await base64Of(blob.slice(0, PART_BYTES));
+  const { uri } = await Filesystem.writeFile({ directory, path, data, recursive: true });
+  for (let start = PART_BYTES; start < blob.size; start += PART_BYTES) {
+    const part = await base64Of(blob.slice(start, start + PART_BYTES));
+    await Filesystem.appendFile({ directory, path, data: part });
+  }
+  return uri;
+}
+
+/** Removes one folder, or all. The plugin rejects where there is nothing to remove. */
+export async function removeOutgoing(folder = ''): Promise<void> {
+  const path = `${OUTGOING}/${folder}`;
+  await Filesystem.rmdir({ directory, path, recursive: true }).catch(() => undefined);
+}

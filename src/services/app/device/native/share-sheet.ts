@@ -1,0 +1,19 @@
+import { Share } from '@capacitor/share';
+import { MINUTE } from '../../../../utils/instant.ts';
+import { platform } from '../platform.ts';
+import { removeOutgoing, writeOutgoing } from './filesystem.ts';
+
+/** Android answers as soon as the chosen app is open, which may be before it has read the file. */
+const ANDROID_READING_MS = 5 * MINUTE;
+
+export async function shareFile(blob: Blob, fileName: string): Promise<void> {
+  const folder = String(crypto.getRandomValues(new Uint32Array(1)));
+  let stillRead = false;
+  try {
+    await Share.share({ files: [await writeOutgoing(folder, fileName, blob)] });
+    stillRead = platform === 'android';
+  } finally {
+    if (stillRead) setTimeout(() => void removeOutgoing(folder), ANDROID_READING_MS);
+    else await removeOutgoing(folder);
+  }
+}

@@ -1,0 +1,25 @@
+import { inject, Service } from '@angular/core';
+import { MINUTE } from '../../../utils/instant.ts';
+import { DeviceFailure } from './device-failure.ts';
+import { isNative } from './platform.ts';
+
+function download(blob: Blob, fileName: string): void {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+}
+
+@Service()
+export class DeviceShare {
+  readonly #failure = inject(DeviceFailure);
+
+  /** The share sheet on a phone, a download on the web. */
+  async file(blob: Blob, fileName: string): Promise<void> {
+    if (isNative) {
+      const { shareFile } = await import('./native/share-sheet.ts');
+      await this.#failure.guard('share', () => shareFile(blob, fileName));
+    } else {
+      download(blob, fileName);
+    }
+  }
+}
