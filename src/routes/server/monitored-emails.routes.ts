@@ -1,4 +1,57 @@
+import * as z from 'zod/mini';
 import type { Context } from '../../services/server/context.ts';
-import type { Api } from './http/api.ts';
+import {
+  addMonitoredEmail,
+  listMonitoredEmails,
+  removeMonitoredEmail,
+} from '../../services/server/leaks/monitored-emails.service.ts';
+import { idParams, noContent } from '../../shared/contracts/fields.ts';
+import {
+  monitoredEmailSchema,
+  newMonitoredEmailSchema,
+} from '../../shared/contracts/leaks.contract.ts';
+import { USER, type Api } from './http/api.ts';
 
-export function monitoredEmailsRoutes(_api: Api, _ctx: Context): void {}
+export function monitoredEmailsRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/monitored-emails',
+    {
+      config: USER,
+      schema: {
+        summary: 'List the addresses to check for leaks',
+        response: { 200: z.array(monitoredEmailSchema) },
+      },
+    },
+    ({ user }) => listMonitoredEmails(ctx, user),
+  );
+
+  api.post(
+    '/monitored-emails',
+    {
+      config: USER,
+      schema: {
+        summary: 'Add an address',
+        body: newMonitoredEmailSchema,
+        response: { 201: monitoredEmailSchema },
+      },
+    },
+    async ({ user, writeId, body }, reply) =>
+      reply.status(201).send(await addMonitoredEmail(ctx, user, writeId, body.email)),
+  );
+
+  api.delete(
+    '/monitored-emails/:id',
+    {
+      config: USER,
+      schema: {
+        summary: 'Remove an address with its leaks',
+        params: idParams,
+        response: { 204: noContent },
+      },
+    },
+    async ({ user, params }, reply) => {
+      await removeMonitoredEmail(ctx, user, params.id);
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,98 @@
+import type { MonitoredEmail } from '../../../shared/contracts/leaks.contract.ts';
+import type { User } from '../account/user.ts';
+import type { Core } from '../core.ts';
+import { flag } from '../database/columns.ts';
+import type { Sql, Trx } from '../database/database.ts';
+import { found } from '../failure.ts';
+import { addressKey } from './address.ts';
+import type { LeakTables } from './leaks.tables.ts';
+
+type Row = LeakTables['monitoredEmails'];
+
+export async function readAddresses(sql: Sql, user: User): Promise<MonitoredEmail[]> {
+  const rows = await sql
+    .selectFrom('monitoredEmails')
+    .selectAll()
+    .select((query) =>
+      query
+        .selectFrom('leakHits')
+        .select(query.fn.countAll().as('count'))
+        .whereRef('monitoredEmailId', '=', 'monitoredEmails.id')
+        .as('leakCount'),
+    )
+    .where('userId', '=', user.id)
+    .orderBy('createdAt')
+    .execute();
+  return rows
+    .map((row) => {
+      const { email } = user.sealer.unseal<{ email: string }>('monitoredEmails', row);
+      return {
+        id: row.id,
+        userId: row.userId,
+        email,
+        own: addressKey(email) === addressKey(user.profile.email),
+        verified: row.verified === 1,
+        codeExpiresAt: row.codeExpiresAt,
+        lastCheckedAt: row.lastCheckedAt,
+        lastCheckFailed: row.lastCheckFailed === 1,
+        leakCount: Number(row.leakCount),
+      };
+    })
+    .sort((a, b) => Number(b.own) - Number(a.own));
+}
+
+export async function readAddress(sql: Sql, user: User, id: string): Promise<MonitoredEmail> {
+  return found((await readAddresses(sql, user)).find((address) => address.id === id));
+}
+
+/** Gives false where the user has the address already. */
+export async function insertAddress(
+  { vault, now }: Core,
+  trx: Trx,
+  user: User,
+  { id, email, verified }: Pick<MonitoredEmail, 'id' | 'email' | 'verified'>,
+): Promise<boolean> {
+  const inserted = await trx
+    .insertInto('monitoredEmails')
+    .values({
+      id,
+      userId: user.id,
+      sealed: user.sealer.seal('monitoredEmails', id, { email }),
+      createdAt: now().toISOString(),
+      emailHash: vault.hash('monitored-email', user.id, addressKey(email)),
+      verified: flag(verified),
+      lastCheckFailed: 0,
+    })
+    .onConflict((conflict) => conflict.column('emailHash').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return inserted !== undefined;
+}
+
+/** Gives false where the address has been removed. */
+export async function updateAddress(trx: Trx, id: string, change: Partial<Row>): Promise<boolean> {
+  const { numUpdatedRows } = await trx
+    .updateTable('monitoredEmails')
+    .set(change)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export async function markVerified(trx: Trx, id: string): Promise<void> {
+  await updateAddress(trx, id, { verified: 1, codeHash: null, codeExpiresAt: null });
+}
+
+export async function hasCode(trx: Trx, id: string, codeHash: string): Promise<boolean> {
+  const row = await trx
+    .selectFrom('monitoredEmails')
+    .select('id')
+    .where('id', '=', id)
+    .where('codeHash', '=', codeHash)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function deleteAddress(trx: Trx, id: string): Promise<void> {
+  await trx.deleteFrom('monitoredEmails').where('id', '=', id).execute();
+}
