@@ -1,3 +1,4 @@
-import type { Job } from '../jobs/job.ts';
+import { DAILY, type Job } from '../jobs/job.ts';
+import { sweepFiles } from './file-removals.ts';
 
-export const attachmentJobs: Job[] = [];
+export const attachmentJobs: Job[] = [{ name: 'removedFiles', schedule: DAILY, run: sweepFiles }];

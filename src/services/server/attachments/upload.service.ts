@@ -1,0 +1,85 @@
+import {
+  MAX_FILES_PER_ITEM,
+  MEGABYTE,
+  type Attachment,
+  type AttachmentOwner,
+} from '../../../shared/contracts/attachments.contract.ts';
+import type { User } from '../account/user.ts';
+import type { Context } from '../context.ts';
+import type { Sql } from '../database/database.ts';
+import { Failure } from '../failure.ts';
+import { insertAttachment, readAttachments, requireOwner } from './attachments.store.ts';
+import { fileNameFor } from './file-name.ts';
+import { bookRemoval, cancelRemoval, removeIfBooked } from './file-removals.ts';
+import type { IncomingFile } from './incoming-file.ts';
+import { typeOf, withoutMetadata } from './inspection.ts';
+
+const QUOTA = { files: 1000, megabytes: 500 };
+
+export interface Upload extends AttachmentOwner {
+  writeId: string;
+  fileName: string;
+  file: IncomingFile;
+}
+
+/** Refuses a file for which there is no room. For a repeated upload it gives the first one. */
+async function admit(
+  sql: Sql,
+  user: User,
+  wanted: AttachmentOwner & Pick<Attachment, 'id' | 'sizeBytes'>,
+): Promise<Attachment | undefined> {
+  await requireOwner(sql, user, wanted);
+  const held = await readAttachments(sql, user);
+  const earlier = held.find(({ id }) => id === wanted.id);
+  if (earlier) return earlier;
+  if (held.filter(({ ownerId }) => ownerId === wanted.ownerId).length >= MAX_FILES_PER_ITEM) {
+    throw new Failure(422, 'too_many_files', { values: { max: MAX_FILES_PER_ITEM } });
+  }
+  const bytes = held.reduce((sum, { sizeBytes }) => sum + sizeBytes, wanted.sizeBytes);
+  if (held.length >= QUOTA.files || bytes > QUOTA.megabytes * MEGABYTE) {
+    throw new Failure(422, 'storage_full', {
+      values: { files: QUOTA.files, max: QUOTA.megabytes },
+    });
+  }
+  return undefined;
+}
+
+async function store(
+  ctx: Context,
+  user: User,
+  file: IncomingFile,
+  details: Omit<Attachment, 'sizeBytes' | 'storageKey' | 'createdAt'>,
+): Promise<Attachment> {
+  const { storageKey, sizeBytes } = file;
+  await bookRemoval(ctx, storageKey);
+  // A write that timed out may still land, so its removal is left to the sweep.
+  await file.copyTo(ctx.files);
+  try {
+    return await ctx.db.asUser(user.id, async (trx) => {
+      const attachment = { ...details, sizeBytes, storageKey, createdAt: ctx.now().toISOString() };
+      const earlier = await admit(trx, user, attachment);
+      if (earlier) return earlier;
+      await cancelRemoval(ctx, trx, storageKey);
+      await insertAttachment(trx, user, attachment);
+      return attachment;
+    });
+  } finally {
+    await removeIfBooked(ctx, storageKey);
+  }
+}
+
+export async function addAttachment(
+  ctx: Context,
+  user: User,
+  { writeId, fileName, file, ...owner }: Upload,
+): Promise<Attachment> {
+  const id = ctx.vault.idFor('attachment', writeId, owner.ownerId, file.digest);
+  const mimeType = await typeOf(file);
+  const earlier = await admit(ctx.db.sql, user, { ...owner, id, sizeBytes: 0 });
+  if (earlier) return earlier;
+
+  const details = { ...owner, id, mimeType, fileName: fileNameFor(fileName, mimeType) };
+  if (mimeType === 'application/pdf') return store(ctx, user, file, details);
+  await using picture = await withoutMetadata(ctx, user, file);
+  return await store(ctx, user, picture, details);
+}
