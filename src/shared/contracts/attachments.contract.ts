@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { idSchema, instantSchema } from './fields.ts';
+import { instantSchema, line } from './fields.ts';
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 10 * MEGABYTE;
@@ -11,7 +11,7 @@ export type AttachmentType = (typeof ATTACHMENT_TYPES)[number];
 
 export const attachmentOwnerSchema = z.object({
   ownerType: z.pipe(z.string().check(z.trim(), z.toLowerCase()), z.enum(['request', 'complaint'])),
-  ownerId: idSchema,
+  ownerId: line(1, 100),
 });
 export type AttachmentOwner = z.infer<typeof attachmentOwnerSchema>;
 
