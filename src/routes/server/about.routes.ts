@@ -1,4 +1,18 @@
+import { describeServer } from '../../services/server/account/about.service.ts';
 import type { Context } from '../../services/server/context.ts';
-import type { Api } from './http/api.ts';
+import { aboutSchema } from '../../shared/contracts/about.contract.ts';
+import { PUBLIC, type Api } from './http/api.ts';
 
-export function aboutRoutes(_api: Api, _ctx: Context): void {}
+export function aboutRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/about',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Who runs this server, and how long it keeps what',
+        response: { 200: aboutSchema },
+      },
+    },
+    () => describeServer(ctx),
+  );
+}

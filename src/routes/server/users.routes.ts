@@ -1,7 +1,12 @@
+import { deleteAccount } from '../../services/server/account/deletion.service.ts';
+import { requestEmailChange } from '../../services/server/account/email.service.ts';
+import { changePassword } from '../../services/server/account/password.service.ts';
 import { accountOf, changeProfile } from '../../services/server/account/profile.service.ts';
 import type { Context } from '../../services/server/context.ts';
+import { emailChangeSchema, passwordChangeSchema } from '../../shared/contracts/auth.contract.ts';
 import { accountSchema, profileChangeSchema } from '../../shared/contracts/users.contract.ts';
 import { USER, type Api } from './http/api.ts';
+import { NO_CONTENT, whenDone } from './http/no-content.ts';
 
 export function usersRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -21,5 +26,41 @@ export function usersRoutes(api: Api, ctx: Context): void {
       },
     },
     ({ user, body }) => changeProfile(ctx, user, body),
+  );
+
+  api.delete(
+    '/users/me',
+    {
+      config: USER,
+      schema: { summary: 'Delete the account and all its data', response: NO_CONTENT },
+    },
+    ({ user }, reply) => whenDone(reply, deleteAccount(ctx, user)),
+  );
+
+  api.post(
+    '/users/me/password',
+    {
+      config: USER,
+      schema: {
+        summary: 'Change the password and end the other sessions',
+        body: passwordChangeSchema,
+        response: NO_CONTENT,
+      },
+    },
+    ({ user, sessionId, body }, reply) =>
+      whenDone(reply, changePassword(ctx, user, sessionId, body)),
+  );
+
+  api.post(
+    '/users/me/email',
+    {
+      config: USER,
+      schema: {
+        summary: 'Mail a link that moves the account to a new address',
+        body: emailChangeSchema,
+        response: NO_CONTENT,
+      },
+    },
+    ({ user, body }, reply) => whenDone(reply, requestEmailChange(ctx, user, body)),
   );
 }

@@ -1,5 +1,7 @@
 import type { UserRow } from '../database/columns.ts';
 
 export interface AccountTables {
-  sessions: UserRow & { tokenHash: string };
+  sessions: UserRow & { tokenHash: string; lastUsedAt: string };
+  mailedLinks: UserRow & { tokenHash: string; expiresAt: string };
+  secondFactors: UserRow & { status: 'pending' | 'enabled' };
 }

@@ -1,17 +1,25 @@
-import * as argon2 from '@node-rs/argon2';
 import { randomUUID } from 'node:crypto';
-import type { Credentials, Token } from '../../../shared/contracts/auth.contract.ts';
+import type { Credentials, SignIn, Token } from '../../../shared/contracts/auth.contract.ts';
 import type { Profile } from '../../../shared/contracts/users.contract.ts';
 import type { Context } from '../context.ts';
+import type { UsersTable } from '../database/core.tables.ts';
 import { Failure } from '../failure.ts';
+import { resetLimit } from '../limits.ts';
+import type { Caller } from './caller.ts';
+import { mailVerification } from './email.service.ts';
+import { hashNewPassword, matchesPassword } from './passwords.ts';
+import { passSecondFactor } from './second-factor.service.ts';
 import { startSession } from './sessions.service.ts';
+import { spendAsClient, spendSignIn } from './throttle.ts';
 import { userFromRow } from './user.ts';
+import { findByEmail } from './users.store.ts';
 
-export async function signUp(
+function newUserRow(
   ctx: Context,
-  { email, password }: Credentials,
+  email: string,
+  passwordHash: string,
   language: string,
-): Promise<Token> {
+): UsersTable {
   const id = randomUUID();
   const wrappedKey = ctx.vault.newWrappedKey(id);
   const profile: Profile = {
@@ -24,15 +32,24 @@ export async function signUp(
     timeZone: 'UTC',
     remindersOn: true,
   };
-  const row = {
+  return {
     id,
     wrappedKey,
     emailHash: ctx.vault.hash('email', email),
-    emailVerified: 0 as const,
-    passwordHash: await argon2.hash(password.normalize()),
+    emailVerified: 0,
+    passwordHash,
     sealed: ctx.vault.sealerOf(id, wrappedKey).seal('users', id, profile),
     createdAt: ctx.now().toISOString(),
   };
+}
+
+export async function signUp(
+  ctx: Context,
+  { email, password }: Credentials,
+  caller: Caller,
+): Promise<Token> {
+  await spendAsClient(ctx, ctx.db.sql, 'signUp', caller);
+  const row = newUserRow(ctx, email, await hashNewPassword(password, email), caller.language);
   return ctx.db.exclusively(row.emailHash, async (trx) => {
     const created = await trx
       .insertInto('users')
@@ -41,18 +58,28 @@ export async function signUp(
       .returning('id')
       .executeTakeFirst();
     if (!created) throw new Failure(409, 'email_taken');
-    return startSession(ctx, trx, userFromRow(ctx, row));
+    const user = userFromRow(ctx, row);
+    await mailVerification(ctx, trx, user, email);
+    return startSession(ctx, trx, user, caller);
   });
 }
 
-export async function signIn(ctx: Context, { email, password }: Credentials): Promise<Token> {
-  const row = await ctx.db.sql
-    .selectFrom('users')
-    .selectAll()
-    .where('emailHash', '=', ctx.vault.hash('email', email))
-    .executeTakeFirst();
-  if (!row || !(await argon2.verify(row.passwordHash, password.normalize()))) {
-    throw new Failure(401, 'wrong_credentials');
-  }
-  return ctx.db.asUser(row.id, (trx) => startSession(ctx, trx, userFromRow(ctx, row)));
+export async function signIn(
+  ctx: Context,
+  { email, password, code }: SignIn,
+  caller: Caller,
+): Promise<Token> {
+  const row = await findByEmail(ctx, ctx.db.sql, email);
+  const guesses = await spendSignIn(ctx, caller, email, row);
+  const matches = await matchesPassword(row?.passwordHash, password);
+  if (!row || !matches) throw new Failure(401, 'wrong_credentials');
+  await resetLimit(ctx, ctx.db.sql, guesses);
+  const user = userFromRow(ctx, row);
+  await passSecondFactor(ctx, user, code);
+  return ctx.db.asUser(user.id, async (trx) => {
+    // A reset that came while the password was being checked must end this session too.
+    const latest = await findByEmail(ctx, trx, email);
+    if (latest?.passwordHash !== row.passwordHash) throw new Failure(401, 'wrong_credentials');
+    return startSession(ctx, trx, user, caller);
+  });
 }

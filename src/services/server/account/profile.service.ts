@@ -3,6 +3,7 @@ import { COUNTRY_TIME_ZONES } from '../../../shared/rules/countries.ts';
 import type { Context } from '../context.ts';
 import { found } from '../failure.ts';
 import { findUser, type User } from './user.ts';
+import { saveUser } from './users.store.ts';
 
 export function accountOf({ id, profile, emailVerified, createdAt }: User): Account {
   return { id, authId: id, ...profile, emailVerified, createdAt };
@@ -17,8 +18,7 @@ export function changeProfile(ctx: Context, { id }: User, change: ProfileChange)
     }
     if (profile.country !== 'DE') profile.region = null;
     if (profile.address === '') profile.address = null;
-    const sealed = user.sealer.seal('users', id, profile);
-    await trx.updateTable('users').set({ sealed }).where('id', '=', id).execute();
+    await saveUser(ctx, trx, { ...user, profile });
     return accountOf({ ...user, profile });
   });
 }

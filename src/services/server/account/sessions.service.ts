@@ -1,20 +1,35 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
-import type { Token } from '../../../shared/contracts/auth.contract.ts';
+import { randomUUID } from 'node:crypto';
+import type { SessionEntry, Token } from '../../../shared/contracts/auth.contract.ts';
+import { after, HOUR } from '../../../utils/instant.ts';
 import type { Core } from '../core.ts';
-import type { Trx } from '../database/database.ts';
+import type { Sql, Trx } from '../database/database.ts';
+import { found } from '../failure.ts';
+import { deviceOf, type Caller } from './caller.ts';
+import { cutOff } from './retention.ts';
+import { hashOfToken, newToken } from './tokens.ts';
 import { userFromRow, type User } from './user.ts';
 
-export async function startSession(core: Core, trx: Trx, user: User): Promise<Token> {
+/** How exact `lastUsedAt` is. In between, checking a session writes nothing. */
+const USE_NOTED_EVERY = HOUR;
+
+export async function startSession(
+  core: Core,
+  trx: Trx,
+  user: User,
+  caller: Caller,
+): Promise<Token> {
   const id = randomUUID();
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
+  const createdAt = core.now().toISOString();
   await trx
     .insertInto('sessions')
     .values({
       id,
       userId: user.id,
-      tokenHash: hash('sha256', token),
-      sealed: user.sealer.seal('sessions', id, {}),
-      createdAt: core.now().toISOString(),
+      tokenHash: hashOfToken(token),
+      sealed: user.sealer.seal('sessions', id, { device: deviceOf(caller.userAgent) }),
+      createdAt,
+      lastUsedAt: createdAt,
     })
     .execute();
   return { token };
@@ -28,16 +43,55 @@ export async function findSession(
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
-    .select('sessions.id as sessionId')
-    .where('tokenHash', '=', hash('sha256', token))
+    .select(['sessions.id as sessionId', 'lastUsedAt'])
+    .where('tokenHash', '=', hashOfToken(token))
+    .where('lastUsedAt', '>', cutOff(core, 'idleSession'))
+    .where('sessions.createdAt', '>', cutOff(core, 'session'))
     .executeTakeFirst();
-  return row && { sessionId: row.sessionId, user: userFromRow(core, row) };
+  if (!row) return undefined;
+  if (row.lastUsedAt < after(core.now(), -USE_NOTED_EVERY)) {
+    await core.db.sql
+      .updateTable('sessions')
+      .set({ lastUsedAt: core.now().toISOString() })
+      .where('id', '=', row.sessionId)
+      .execute();
+  }
+  return { sessionId: row.sessionId, user: userFromRow(core, row) };
+}
+
+export async function listSessions(
+  core: Core,
+  user: User,
+  currentId: string,
+): Promise<SessionEntry[]> {
+  const rows = await core.db.sql
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', user.id)
+    .orderBy('lastUsedAt', 'desc')
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    device: user.sealer.unseal<Pick<SessionEntry, 'device'>>('sessions', row).device,
+    createdAt: row.createdAt,
+    lastUsedAt: row.lastUsedAt,
+    current: row.id === currentId,
+  }));
 }
 
 export async function endSession(core: Core, user: User, id: string): Promise<void> {
-  await core.db.sql
+  const removal = core.db.sql
     .deleteFrom('sessions')
     .where('id', '=', id)
+    .where('userId', '=', user.id);
+  found(await removal.returning('id').executeTakeFirst());
+}
+
+/** Ends every session of the user, but for the one named. */
+export async function endSessions(sql: Sql, user: User, keptId = ''): Promise<void> {
+  await sql
+    .deleteFrom('sessions')
     .where('userId', '=', user.id)
+    .where('id', '!=', keptId)
     .execute();
 }

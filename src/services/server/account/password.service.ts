@@ -1,0 +1,75 @@
+import { setTimeout } from 'node:timers/promises';
+import type { PasswordChange, PasswordReset } from '../../../shared/contracts/auth.contract.ts';
+import type { Context } from '../context.ts';
+import type { Trx } from '../database/database.ts';
+import type { Caller } from './caller.ts';
+import { adoptAddress } from './email.service.ts';
+import { createLink, openLink, removeLinks } from './links.store.ts';
+import { confirmPassword, hashNewPassword } from './passwords.ts';
+import { endSessions } from './sessions.service.ts';
+import { isAllowed, mailLimit, spendAsClient } from './throttle.ts';
+import { userFromRow, type User } from './user.ts';
+import { findByEmail } from './users.store.ts';
+
+/** Longer than queueing a mail takes, so that the answer's time hints at nothing. */
+const FORGOTTEN_ANSWER_MS = 300;
+
+async function mailResetLink(ctx: Context, email: string): Promise<void> {
+  const known = await findByEmail(ctx, ctx.db.sql, email);
+  if (!known) return;
+  const user = userFromRow(ctx, known);
+  await ctx.db.asUser(user.id, async (trx) => {
+    if (!(await isAllowed(ctx, trx, mailLimit(user, 'reset')))) return;
+    const token = await createLink(ctx, trx, user, { purpose: 'reset', email });
+    await ctx.outbox.queue(trx, user, { kind: 'resetPassword', values: { token } });
+  });
+}
+
+export async function forgotPassword(ctx: Context, email: string, caller: Caller): Promise<void> {
+  await spendAsClient(ctx, ctx.db.sql, 'forgotPassword', caller);
+  await Promise.all([mailResetLink(ctx, email), setTimeout(FORGOTTEN_ANSWER_MS)]);
+}
+
+async function setPassword(
+  ctx: Context,
+  trx: Trx,
+  user: User,
+  passwordHash: string,
+): Promise<void> {
+  await trx.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+  await removeLinks(
+    trx,
+    user,
+    (link) => link.purpose === 'reset' || link.email !== user.profile.email,
+  );
+  await ctx.outbox.queue(trx, user, { kind: 'passwordChanged' });
+}
+
+/** Starts no session, so signing in still needs the second factor. */
+export async function resetPassword(
+  ctx: Context,
+  { token, password }: PasswordReset,
+): Promise<void> {
+  const { user: owner, email } = await openLink(ctx, ctx.db.sql, 'reset', token);
+  const passwordHash = await hashNewPassword(password, email);
+  await ctx.db.asUser(owner.id, async (trx) => {
+    const { user } = await openLink(ctx, trx, 'reset', token);
+    await setPassword(ctx, trx, user, passwordHash);
+    await endSessions(trx, user);
+    if (!user.emailVerified) await adoptAddress(ctx, trx, user, email);
+  });
+}
+
+export async function changePassword(
+  ctx: Context,
+  user: User,
+  sessionId: string,
+  { password, newPassword }: PasswordChange,
+): Promise<void> {
+  await confirmPassword(ctx, user, password);
+  const passwordHash = await hashNewPassword(newPassword, user.profile.email, 'newPassword');
+  await ctx.db.asUser(user.id, async (trx) => {
+    await setPassword(ctx, trx, user, passwordHash);
+    await endSessions(trx, user, sessionId);
+  });
+}

@@ -1,0 +1,115 @@
+import type {
+  RecoveryCodes,
+  SecondFactor,
+  SecondFactorProof,
+  SecondFactorSetup,
+} from '../../../shared/contracts/auth.contract.ts';
+import type { Context } from '../context.ts';
+import type { Trx } from '../database/database.ts';
+import { Failure, invalidField } from '../failure.ts';
+import { confirmPassword } from './passwords.ts';
+import {
+  newFactor,
+  newRecoveryCodes,
+  setupUri,
+  useCode,
+  type Factor,
+} from './second-factor.codes.ts';
+import { findFactor, removeFactor, saveFactor, type FactorStatus } from './second-factor.store.ts';
+import { endSessions } from './sessions.service.ts';
+import { limitGuesses } from './throttle.ts';
+import type { User } from './user.ts';
+
+/** Runs `work` with the factor once the code is right. `work` saves it, which uses the code up. */
+function withCode<Result>(
+  ctx: Context,
+  user: User,
+  { status, code }: { status: FactorStatus; code: string },
+  work: (trx: Trx, factor: Factor) => Promise<Result>,
+): Promise<Result> {
+  return limitGuesses(ctx, user, 'code', () =>
+    ctx.db.asUser(user.id, async (trx) => {
+      const stored = await findFactor(trx, user, status);
+      if (!stored) throw new Failure(409, 'second_factor_changed');
+      const factor = useCode(stored, code, ctx.now());
+      if (!factor) throw invalidField('code', 'wrong_second_factor');
+      return work(trx, factor);
+    }),
+  );
+}
+
+async function issueRecoveryCodes(
+  ctx: Context,
+  trx: Trx,
+  user: User,
+  factor: Factor,
+): Promise<RecoveryCodes> {
+  const { codes, hashes } = newRecoveryCodes();
+  await saveFactor(ctx, trx, user, 'enabled', { ...factor, recoveryCodeHashes: hashes });
+  return { recoveryCodes: codes };
+}
+
+export async function describeSecondFactor(ctx: Context, user: User): Promise<SecondFactor> {
+  const factor = await findFactor(ctx.db.sql, user, 'enabled');
+  return { enabled: !!factor, recoveryCodesLeft: factor?.recoveryCodeHashes.length ?? 0 };
+}
+
+export async function passSecondFactor(ctx: Context, user: User, code?: string): Promise<void> {
+  if (!(await findFactor(ctx.db.sql, user, 'enabled'))) return;
+  if (!code) throw new Failure(401, 'second_factor_required');
+  await withCode(ctx, user, { status: 'enabled', code }, (trx, factor) =>
+    saveFactor(ctx, trx, user, 'enabled', factor),
+  );
+}
+
+/** Only for verified addresses: else a stranger could lock the address's owner out for good. */
+export async function beginSecondFactor(
+  ctx: Context,
+  user: User,
+  password: string,
+): Promise<SecondFactorSetup> {
+  if (!user.emailVerified) throw new Failure(409, 'account_not_verified');
+  await confirmPassword(ctx, user, password);
+  return ctx.db.asUser(user.id, async (trx) => {
+    if (await findFactor(trx, user, 'enabled')) throw new Failure(409, 'second_factor_changed');
+    const factor = newFactor();
+    await saveFactor(ctx, trx, user, 'pending', factor);
+    return { secret: factor.secret, uri: setupUri(factor, user.profile.email) };
+  });
+}
+
+export function enableSecondFactor(
+  ctx: Context,
+  user: User,
+  sessionId: string,
+  code: string,
+): Promise<RecoveryCodes> {
+  return withCode(ctx, user, { status: 'pending', code }, async (trx, factor) => {
+    await endSessions(trx, user, sessionId);
+    await ctx.outbox.queue(trx, user, { kind: 'secondFactorChanged' });
+    return issueRecoveryCodes(ctx, trx, user, factor);
+  });
+}
+
+export async function renewRecoveryCodes(
+  ctx: Context,
+  user: User,
+  { password, code }: SecondFactorProof,
+): Promise<RecoveryCodes> {
+  await confirmPassword(ctx, user, password);
+  return withCode(ctx, user, { status: 'enabled', code }, (trx, factor) =>
+    issueRecoveryCodes(ctx, trx, user, factor),
+  );
+}
+
+export async function disableSecondFactor(
+  ctx: Context,
+  user: User,
+  { password, code }: SecondFactorProof,
+): Promise<void> {
+  await confirmPassword(ctx, user, password);
+  await withCode(ctx, user, { status: 'enabled', code }, async (trx) => {
+    await removeFactor(trx, user);
+    await ctx.outbox.queue(trx, user, { kind: 'secondFactorChanged' });
+  });
+}
