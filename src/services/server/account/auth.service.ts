@@ -4,6 +4,7 @@ import type { Profile } from '../../../shared/contracts/users.contract.ts';
 import type { Context } from '../context.ts';
 import type { UsersTable } from '../database/core.tables.ts';
 import { Failure } from '../failure.ts';
+import { monitorOwnAddress } from '../leaks/monitored-emails.service.ts';
 import { resetLimit } from '../limits.ts';
 import type { Caller } from './caller.ts';
 import { mailVerification } from './email.service.ts';
@@ -59,6 +60,7 @@ export async function signUp(
       .executeTakeFirst();
     if (!created) throw new Failure(409, 'email_taken');
     const user = userFromRow(ctx, row);
+    await monitorOwnAddress(ctx, trx, user);
     await mailVerification(ctx, trx, user, email);
     return startSession(ctx, trx, user, caller);
   });

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { removeAttachments } from '../attachments/attachments.service.ts';
 import type { Context } from '../context.ts';
 import type { Core } from '../core.ts';
 import type { User } from './user.ts';
@@ -8,10 +9,16 @@ export async function scrubDeleted({ db }: Core): Promise<void> {
   if (db.kind === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db.sql);
 }
 
-/** One transaction: every user-owned table follows the user's row by cascade. */
+/**
+ * One transaction removes the key and, by cascade, every row, and books the files for removal.
+ * After a crash past that point, the daily jobs finish the rest.
+ */
 export async function deleteAccount(ctx: Context, user: User): Promise<void> {
-  await ctx.db.asUser(user.id, async (trx) => {
+  const filesGone = await ctx.db.asUser(user.id, async (trx) => {
+    const removal = await removeAttachments(ctx, trx, { userId: user.id });
     await trx.deleteFrom('users').where('id', '=', user.id).execute();
+    return removal;
   });
+  await filesGone();
   await scrubDeleted(ctx);
 }

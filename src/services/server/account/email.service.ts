@@ -2,6 +2,7 @@ import type { Credentials } from '../../../shared/contracts/auth.contract.ts';
 import type { Context } from '../context.ts';
 import type { Trx } from '../database/database.ts';
 import { Failure, invalidField } from '../failure.ts';
+import { monitorOwnAddress } from '../leaks/monitored-emails.service.ts';
 import { spend } from '../limits.ts';
 import { createLink, openLink, removeLinks } from './links.store.ts';
 import { confirmPassword } from './passwords.ts';
@@ -50,6 +51,7 @@ export async function adoptAddress(
 ): Promise<void> {
   const verified = { ...user, emailVerified: true, profile: { ...user.profile, email } };
   await saveUser(ctx, trx, verified);
+  await monitorOwnAddress(ctx, trx, verified);
 }
 
 export async function verifyEmail(ctx: Context, token: string): Promise<void> {
