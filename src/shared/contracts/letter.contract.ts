@@ -1,0 +1,24 @@
+import * as z from 'zod/mini';
+
+/** A `quote` is the user's own words: it keeps its line breaks and is never translated. */
+const blockSchema = z.union([
+  z.object({ kind: z.enum(['paragraph', 'heading', 'quote']), text: z.string() }),
+  z.object({ kind: z.literal('list'), items: z.array(z.string()) }),
+]);
+export type Block = z.infer<typeof blockSchema>;
+
+/** A finished letter. Preview, plain text and PDF are all drawn from it. */
+export const letterSchema = z.object({
+  language: z.string(),
+  /** Lines of the address blocks, the name first. */
+  sender: z.array(z.string()),
+  recipient: z.array(z.string()),
+  /** The date as the language writes it. */
+  date: z.string(),
+  subject: z.string(),
+  salutation: z.string(),
+  blocks: z.array(blockSchema),
+  closing: z.string(),
+  signature: z.string(),
+});
+export type Letter = z.infer<typeof letterSchema>;

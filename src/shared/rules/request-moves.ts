@@ -1,0 +1,131 @@
+export const REQUEST_STATUSES = [
+  'draft',
+  'sent',
+  'extended',
+  'overdue',
+  'answered',
+  'partial',
+  'refused',
+  'escalated',
+  'closed',
+] as const;
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+
+export const REPLY_KINDS = [
+  'answered',
+  'partial',
+  'refused',
+  'extension',
+  'acknowledged',
+  'id_requested',
+  'fee_requested',
+  'use_form',
+  'no_data',
+  'bounced',
+] as const;
+export type ReplyKind = (typeof REPLY_KINDS)[number];
+
+export type RequestAction =
+  | ReplyKind
+  | 'edit'
+  | 'delete'
+  | 'send'
+  | 'checklist'
+  | 'identity'
+  | 'follow_up'
+  | 'overdue'
+  | 'escalate'
+  | 'close';
+
+/** What the moves depend on. */
+export interface Standing {
+  status: RequestStatus;
+  extended: boolean;
+  lastReply: object | null;
+  identityAskedAt: string | null;
+  followedUpAt: string | null;
+}
+
+type Moves = Partial<Record<RequestAction, RequestStatus | 'stay'>>;
+
+const UNDER_WAY: Moves = {
+  answered: 'answered',
+  no_data: 'answered',
+  partial: 'partial',
+  refused: 'refused',
+  fee_requested: 'refused',
+  extension: 'stay',
+  acknowledged: 'stay',
+  id_requested: 'stay',
+  use_form: 'stay',
+  identity: 'stay',
+  follow_up: 'stay',
+  close: 'closed',
+};
+
+/** A late extension and a checklist with nothing missing are recorded, but move nothing. */
+const MOVES: Record<RequestStatus, Moves> = {
+  draft: { edit: 'stay', delete: 'stay', send: 'sent' },
+  sent: { ...UNDER_WAY, extension: 'extended', bounced: 'draft', overdue: 'overdue' },
+  extended: { ...UNDER_WAY, overdue: 'overdue' },
+  overdue: { ...UNDER_WAY, extension: 'extended', bounced: 'draft', escalate: 'escalated' },
+  answered: { ...UNDER_WAY, checklist: 'partial' },
+  partial: { ...UNDER_WAY, checklist: 'stay', escalate: 'escalated' },
+  refused: { ...UNDER_WAY, escalate: 'escalated' },
+  escalated: {
+    ...Object.fromEntries(Object.keys(UNDER_WAY).map((action) => [action, 'stay'])),
+    checklist: 'stay',
+    close: 'closed',
+  },
+  closed: {},
+};
+
+function isBarred(request: Standing, action: RequestAction): boolean {
+  if (action === 'extension' && request.extended) return true;
+  if (action === 'bounced') return request.lastReply !== null;
+  if (action === 'identity') return request.identityAskedAt === null;
+  // An answer is final, unless the user has written back since.
+  const isReply = REPLY_KINDS.some((kind) => kind === action);
+  return isReply && request.status === 'answered' && request.followedUpAt === null;
+}
+
+/** The status that an action leads to, or undefined where the request does not allow it. */
+export function statusAfter(request: Standing, action: RequestAction): RequestStatus | undefined {
+  const move = isBarred(request, action) ? undefined : MOVES[request.status][action];
+  return move === 'stay' ? request.status : move;
+}
+
+export function allows(request: Standing, action: RequestAction): boolean {
+  return statusAfter(request, action) !== undefined;
+}
+
+export function allowedReplies(request: Standing): ReplyKind[] {
+  return REPLY_KINDS.filter((kind) => allows(request, kind));
+}
+
+export function canEscalate({ status }: Pick<Standing, 'status'>): boolean {
+  return MOVES[status].escalate !== undefined;
+}
+
+/** The company still has time, as far as the daily job knows. */
+export function isRunning(status: RequestStatus): boolean {
+  return MOVES[status].overdue !== undefined;
+}
+
+/** The company has neither answered nor refused yet. */
+export function awaitsAnswer(status: RequestStatus): boolean {
+  return isRunning(status) || status === 'overdue';
+}
+
+/** An open request makes another of its type to the same company a duplicate. */
+export function isOpen(status: RequestStatus): boolean {
+  return status !== 'answered' && status !== 'closed';
+}
+
+/** The user's last step. A filed complaint is taken back on the complaint, not here. */
+export function undoableStep<Event extends { type: string }>(
+  timeline: readonly Event[],
+): Event | undefined {
+  const last = timeline.findLast(({ type }) => type !== 'overdue');
+  return last?.type === 'created' || last?.type === 'escalated' ? undefined : last;
+}

@@ -1,0 +1,115 @@
+import type { RequestEvent, RequestProgress } from '../contracts/requests.contract.ts';
+import { destinationOf } from './channels.ts';
+import { dueDate, legalDeadline, type IsHoliday } from './deadlines.ts';
+import { statusAfter, type RequestAction } from './request-moves.ts';
+
+type ReplyEvent = Extract<RequestEvent, { type: 'reply' }>;
+
+export const UNSENT: RequestProgress = {
+  status: 'draft',
+  sentAt: null,
+  receivedAt: null,
+  channel: null,
+  dueAt: null,
+  legalDeadline: null,
+  repliedAt: null,
+  extended: false,
+  pausedDays: 0,
+  identityAskedAt: null,
+  lastReply: null,
+  missing: null,
+  followedUpAt: null,
+  bounced: [],
+};
+
+const ACTIONS = {
+  created: 'edit',
+  sent: 'send',
+  checklist: 'checklist',
+  identity: 'identity',
+  follow_up: 'follow_up',
+  overdue: 'overdue',
+  escalated: 'escalate',
+  closed: 'close',
+} as const;
+
+function actionOf(event: RequestEvent): RequestAction {
+  return event.type === 'reply' ? event.kind : ACTIONS[event.type];
+}
+
+function afterReply(before: RequestProgress, event: ReplyEvent): Partial<RequestProgress> {
+  const { kind, day, reason, late } = event;
+  const lastReply = { kind, day, reason, late };
+  const news = { lastReply, repliedAt: day, followedUpAt: null, identityAskedAt: null };
+  switch (kind) {
+    case 'acknowledged':
+      return { lastReply: before.lastReply ?? lastReply };
+    case 'extension': {
+      // Recorded after an answer or a refusal, it must not hide them.
+      const heard = before.repliedAt === null ? { lastReply } : {};
+      return late ? { ...heard, status: before.status } : { ...heard, extended: true };
+    }
+    case 'id_requested':
+      return { ...news, repliedAt: before.repliedAt, identityAskedAt: day };
+    case 'use_form':
+      return { ...news, repliedAt: before.repliedAt };
+    default:
+      return { ...news, missing: null };
+  }
+}
+
+function changeBy(before: RequestProgress, event: RequestEvent): Partial<RequestProgress> {
+  switch (event.type) {
+    case 'sent':
+      return { sentAt: event.day, receivedAt: event.receivedAt, channel: event.channel };
+    case 'reply':
+      return afterReply(before, event);
+    case 'checklist':
+      return {
+        missing: event.missing,
+        ...(event.missing.length === 0 && { status: before.status }),
+      };
+    case 'identity':
+      return { pausedDays: before.pausedDays + event.pausedDays, identityAskedAt: null };
+    case 'follow_up':
+      return { followedUpAt: event.day };
+    default:
+      return {};
+  }
+}
+
+function withDeadlines(progress: RequestProgress, isHoliday: IsHoliday): RequestProgress {
+  const { sentAt, receivedAt, extended, pausedDays } = progress;
+  if (sentAt === null || receivedAt === null) return progress;
+  return {
+    ...progress,
+    dueAt: dueDate(sentAt, extended),
+    legalDeadline: legalDeadline({ receivedAt, extended, pausedDays }, isHoliday),
+  };
+}
+
+/** Where a request stands after its timeline. An event that its status forbids changes nothing. */
+export function progressOf(
+  timeline: readonly RequestEvent[],
+  isHoliday: IsHoliday,
+): RequestProgress {
+  let progress = UNSENT;
+  let destination: string | null = null;
+  for (const event of timeline) {
+    const action = actionOf(event);
+    const status = statusAfter(progress, action);
+    if (status === undefined) continue;
+    if (event.type === 'sent') destination = destinationOf(event.recipient, event.channel);
+    progress =
+      action === 'bounced'
+        ? { ...UNSENT, bounced: [...progress.bounced, destination ?? ''] }
+        : withDeadlines({ ...progress, status, ...changeBy(progress, event) }, isHoliday);
+  }
+  return progress;
+}
+
+/** The events since the last sending, that one included: earlier attempts have bounced. */
+export function currentAttempt(timeline: readonly RequestEvent[]): RequestEvent[] {
+  const start = timeline.findLastIndex(({ type }) => type === 'sent');
+  return start < 0 ? [] : timeline.slice(start);
+}
