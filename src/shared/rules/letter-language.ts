@@ -1,18 +1,16 @@
 const FALLBACK = 'en';
 
-interface Company {
-  /** The language that it asks for. */
-  language: string | null;
-  /** Where it does business. */
-  servesUsersCountry: boolean;
-}
-
-/** The company's wish, else the user's own language if it serves their country, else English. */
+/**
+ * The language that the company asks for, else the user's own if it serves their country, else
+ * English. A company with no `countries` serves all.
+ */
 export function defaultLetterLanguage(
-  company: Company,
-  userLanguage: string,
+  company: { language: string | null; countries: readonly string[] },
+  user: { language: string; country: string | null },
   available: readonly string[],
 ): string {
-  const wishes = [company.language, company.servesUsersCountry ? userLanguage : null];
+  const { language, countries } = company;
+  const servesUser = countries.length === 0 || countries.includes(user.country ?? '');
+  const wishes = [language, servesUser ? user.language : null];
   return wishes.find((wish) => wish !== null && available.includes(wish)) ?? FALLBACK;
 }
