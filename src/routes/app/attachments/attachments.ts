@@ -1,0 +1,85 @@
+import { Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { idCardOutline } from 'ionicons/icons';
+import { AttachmentsState } from '../../../services/app/attachments/attachments.state.ts';
+import { UploadsState } from '../../../services/app/attachments/uploads.state.ts';
+import { DeviceNetwork } from '../../../services/app/device/network.ts';
+import { RestoredPhoto } from '../../../services/app/device/restored-photo.ts';
+import {
+  ATTACHMENT_TYPES,
+  MAX_FILE_BYTES,
+  MAX_FILES_PER_ITEM,
+  MEGABYTE,
+  type AttachmentOwner,
+} from '../../../shared/contracts/attachments.contract.ts';
+import { Notice } from '../components/notice.ts';
+import { AttachmentRow } from './attachment-row.ts';
+import { FileSources } from './file-sources.ts';
+import { IdEditor } from './id-editor.ts';
+import { PicturePreview } from './picture-preview.ts';
+import { UploadRow } from './upload-row.ts';
+
+/** The files of one request or complaint. It loads them itself. */
+@Component({
+  selector: 'app-attachments',
+  imports: [
+    AttachmentRow,
+    FileSources,
+    IdEditor,
+    IonIcon,
+    Notice,
+    PicturePreview,
+    TranslocoPipe,
+    UploadRow,
+  ],
+  templateUrl: './attachments.html',
+})
+export class Attachments {
+  readonly #attachments = inject(AttachmentsState);
+  readonly #uploads = inject(UploadsState);
+
+  readonly ownerType = input.required<AttachmentOwner['ownerType']>();
+  readonly ownerId = input.required<string>();
+  /** Whom an ID copy is stamped for. Without it the ID editor is not offered. */
+  readonly companyName = input('');
+
+  readonly #owner = computed(() => ({ ownerType: this.ownerType(), ownerId: this.ownerId() }));
+  protected readonly list = computed(() => this.#attachments.of(this.#owner()));
+  protected readonly stored = computed(() => this.list().value() ?? []);
+  protected readonly pending = computed(() => this.#uploads.of(this.#owner()));
+  protected readonly previewed = signal<File | undefined>(undefined);
+  /** What the ID editor starts with, while it is open. */
+  protected readonly idPhotos = signal<File[] | undefined>(undefined);
+  protected readonly idPurpose = computed(() => `${this.ownerId()}:id`);
+
+  protected readonly types = ATTACHMENT_TYPES;
+  protected readonly maxFiles = MAX_FILES_PER_ITEM;
+  protected readonly maxMegabytes = MAX_FILE_BYTES / MEGABYTE;
+  protected readonly idIcon = idCardOutline;
+
+  constructor() {
+    const { online } = inject(DeviceNetwork);
+    effect(() => {
+      online();
+      const list = this.list();
+      untracked(() => void list.refresh());
+    });
+
+    const restored = inject(RestoredPhoto);
+    effect(() => {
+      const evidence = restored.take(this.ownerId());
+      if (evidence) untracked(() => this.add([evidence]));
+      const idPhoto = restored.take(this.idPurpose());
+      if (idPhoto) this.idPhotos.set([idPhoto]);
+    });
+  }
+
+  editId(): void {
+    this.idPhotos.set([]);
+  }
+
+  protected add(files: File[]): void {
+    this.#uploads.add(this.#owner(), files);
+  }
+}

@@ -1,0 +1,64 @@
+import { Component, inject, input, output } from '@angular/core';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { cameraOutline, folderOpenOutline, imagesOutline } from 'ionicons/icons';
+import { DeviceCamera } from '../../../services/app/device/camera.ts';
+import { DeviceFilePicker } from '../../../services/app/device/file-picker.ts';
+
+/** Camera, gallery and files, side by side. */
+@Component({
+  selector: 'app-file-sources',
+  imports: [IonIcon, TranslocoPipe],
+  host: { class: 'cluster' },
+  template: `
+    @for (source of sources; track source.label) {
+      <button type="button" class="link card" (click)="choose(source.ask())">
+        <ion-icon [icon]="source.icon" aria-hidden="true" />
+        {{ source.label | transloco }}
+      </button>
+    }
+  `,
+  styles: `
+    button {
+      flex: 1 1 5rem;
+      flex-direction: column;
+      align-self: stretch;
+      justify-content: center;
+      gap: 2px;
+      padding: 12px 8px;
+      font-size: 0.9375rem;
+      text-align: center;
+    }
+  `,
+})
+export class FileSources {
+  readonly #camera = inject(DeviceCamera);
+  readonly #picker = inject(DeviceFilePicker);
+
+  readonly types = input.required<readonly string[]>();
+  /** The name under which `RestoredPhoto` keeps a photo, should Android close the app. */
+  readonly purpose = input.required<string>();
+  readonly chosen = output<File[]>();
+
+  protected readonly sources = [
+    {
+      label: 'attachments.camera',
+      icon: cameraOutline,
+      ask: () => this.#camera.takePhoto(this.purpose()),
+    },
+    {
+      label: 'attachments.gallery',
+      icon: imagesOutline,
+      ask: () => this.#camera.chooseFromGallery(),
+    },
+    {
+      label: 'attachments.files',
+      icon: folderOpenOutline,
+      ask: () => this.#picker.pick(this.types()),
+    },
+  ];
+
+  protected async choose(files: Promise<File[]>): Promise<void> {
+    this.chosen.emit(await files);
+  }
+}
