@@ -11,7 +11,7 @@ import { Page } from '../components/page.ts';
     <ion-modal
       [isOpen]="true"
       [canDismiss]="mayClose()"
-      [htmlAttributes]="{ 'aria-label': heading() }"
+      [attr.aria-label]="heading()"
       (didDismiss)="closed.emit()"
     >
       <ng-template>
