@@ -46,3 +46,9 @@ export function attach(user, file, headers) {
 export function storedFiles({ ctx }) {
   return Array.fromAsync(glob(join(ctx.settings.DATA_DIR, 'files/*/*')));
 }
+
+/** Taps a button that opens the browser's file dialog, and answers the dialog. */
+export async function choose(button, files) {
+  const [dialog] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+  await dialog.setFiles(files);
+}
