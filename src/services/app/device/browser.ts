@@ -1,5 +1,4 @@
 import { Service } from '@angular/core';
-import { isNative } from './platform.ts';
 
 @Service()
 export class DeviceBrowser {
@@ -7,7 +6,7 @@ export class DeviceBrowser {
   async open(url: string): Promise<void> {
     const { href, protocol } = new URL(url);
     if (!['http:', 'https:'].includes(protocol)) throw new Error('Only web pages can be opened');
-    if (isNative) {
+    if (PHONE_BUILD) {
       const { Browser } = await import('@capacitor/browser');
       await Browser.open({ url: href });
     } else {

@@ -2,7 +2,6 @@ import { inject, Service } from '@angular/core';
 import { Camera, CameraResultType, CameraSource } from '@capacitor/camera';
 import { DeviceFailure } from './device-failure.ts';
 import { DeviceFilePicker } from './file-picker.ts';
-import { isNative } from './platform.ts';
 import { readPhoto } from './read-file.ts';
 import { RestoredPhoto } from './restored-photo.ts';
 
@@ -32,7 +31,7 @@ export class DeviceCamera {
   /** Empty on cancel. */
   async chooseFromGallery(): Promise<File[]> {
     // The camera's web part loses the files' names. Asked for these types, Safari converts HEIC.
-    if (!isNative) return this.#picker.pick(['image/jpeg', 'image/png']);
+    if (!PHONE_BUILD) return this.#picker.pick(['image/jpeg', 'image/png']);
     const chosen = await this.#failure.guard('files', async () => {
       const { results } = await Camera.chooseFromGallery({
         allowMultipleSelection: true,

@@ -1,7 +1,6 @@
 import { inject, Injector, Service } from '@angular/core';
 import type { ConfirmOptions } from '@capacitor/dialog';
 import { Language } from '../language.ts';
-import { isNative } from './platform.ts';
 
 interface Question {
   title: string;
@@ -16,17 +15,21 @@ export class DeviceDialog {
   readonly #language = inject(Language);
 
   async confirm(question: Question): Promise<boolean> {
-    if (!isNative) return (await this.#alert(question, false)) !== undefined;
-    const { Dialog } = await import('@capacitor/dialog');
-    return (await Dialog.confirm(this.#options(question))).value;
+    if (PHONE_BUILD) {
+      const { Dialog } = await import('@capacitor/dialog');
+      return (await Dialog.confirm(this.#options(question))).value;
+    }
+    return (await this.#alert(question, false)) !== undefined;
   }
 
   /** Gives what was typed, or undefined on cancel. */
   async prompt(question: Question): Promise<string | undefined> {
-    if (!isNative) return this.#alert(question, true);
-    const { Dialog } = await import('@capacitor/dialog');
-    const { value, cancelled } = await Dialog.prompt(this.#options(question));
-    return cancelled ? undefined : value;
+    if (PHONE_BUILD) {
+      const { Dialog } = await import('@capacitor/dialog');
+      const { value, cancelled } = await Dialog.prompt(this.#options(question));
+      return cancelled ? undefined : value;
+    }
+    return this.#alert(question, true);
   }
 
   #options({ title, message, okLabel }: Question): ConfirmOptions {

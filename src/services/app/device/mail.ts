@@ -1,5 +1,4 @@
 import { Service } from '@angular/core';
-import { isNative } from './platform.ts';
 
 const DESKTOP_LINK_LENGTH = 1800;
 const PHONE_LINK_LENGTH = 100_000;
@@ -8,7 +7,7 @@ const PHONE_LINK_LENGTH = 100_000;
 export class DeviceMail {
   /** Counted after encoding. Desktop mail programs fail near 2,000 characters. */
   readonly maxLinkLength =
-    isNative || /Android|iPhone|iPad/.test(navigator.userAgent)
+    PHONE_BUILD || /Android|iPhone|iPad/.test(navigator.userAgent)
       ? PHONE_LINK_LENGTH
       : DESKTOP_LINK_LENGTH;
 

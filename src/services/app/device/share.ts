@@ -1,7 +1,6 @@
 import { inject, Service } from '@angular/core';
 import { MINUTE } from '../../../utils/instant.ts';
 import { DeviceFailure } from './device-failure.ts';
-import { isNative } from './platform.ts';
 
 function download(blob: Blob, fileName: string): void {
   const href = URL.createObjectURL(blob);
@@ -15,7 +14,7 @@ export class DeviceShare {
 
   /** The share sheet on a phone, a download on the web. */
   async file(blob: Blob, fileName: string): Promise<void> {
-    if (isNative) {
+    if (PHONE_BUILD) {
       const { shareFile } = await import('./native/share-sheet.ts');
       await this.#failure.guard('share', () => shareFile(blob, fileName));
     } else {

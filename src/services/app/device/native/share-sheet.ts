@@ -1,6 +1,6 @@
+import { Capacitor } from '@capacitor/core';
 import { Share } from '@capacitor/share';
 import { MINUTE } from '../../../../utils/instant.ts';
-import { platform } from '../platform.ts';
 import { removeOutgoing, writeOutgoing } from './filesystem.ts';
 
 /** Android answers as soon as the chosen app is open, which may be before it has read the file. */
@@ -11,7 +11,7 @@ export async function shareFile(blob: Blob, fileName: string): Promise<void> {
   let stillRead = false;
   try {
     await Share.share({ files: [await writeOutgoing(folder, fileName, blob)] });
-    stillRead = platform === 'android';
+    stillRead = Capacitor.getPlatform() === 'android';
   } finally {
     if (stillRead) setTimeout(() => void removeOutgoing(folder), ANDROID_READING_MS);
     else await removeOutgoing(folder);

@@ -1,0 +1,21 @@
+import { inject } from '@angular/core';
+import { Router } from '@angular/router';
+import { App } from '@capacitor/app';
+import { apiOrigin } from '../api-origin.ts';
+import { RestoredPhoto } from '../restored-photo.ts';
+
+/** Both systems hold the link that started the app until this listens, and give it once. */
+export function openMailedLinks(): void {
+  const router = inject(Router);
+  void App.addListener('appUrlOpen', ({ url }) => {
+    const { origin, pathname, search, hash } = new URL(url);
+    if (origin === apiOrigin) void router.navigateByUrl(pathname + search + hash);
+  });
+}
+
+export function receiveRestoredPhotos(): void {
+  const restored = inject(RestoredPhoto);
+  void App.addListener('appRestoredResult', ({ pluginId, success, data }) => {
+    if (pluginId === 'Camera') void restored.restore(success ? data : undefined);
+  });
+}

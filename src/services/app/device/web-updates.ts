@@ -1,0 +1,31 @@
+import { inject } from '@angular/core';
+import { SwUpdate } from '@angular/service-worker';
+import { filter, merge } from 'rxjs';
+
+const TAB_START = /^\/(requests|leaks|claims|profile)$/;
+const TEXT_FIELDS = 'textarea, input:not([type=checkbox], [type=radio])';
+
+/** Screens behind the one in front, and in other tabs, stay in the document with what was typed. */
+function nothingToLose(): boolean {
+  const fields = [...document.querySelectorAll<HTMLInputElement>(TEXT_FIELDS)];
+  return (
+    TAB_START.test(location.pathname) &&
+    fields.every(({ value }) => value === '') &&
+    !document.querySelector('[aria-busy=true]')
+  );
+}
+
+/** Looks for a new version on each return, and loads it while the user is away with nothing open. */
+export function followUpdates(): void {
+  const updates = inject(SwUpdate);
+  if (!updates.isEnabled) return;
+  let outdated = false;
+  merge(
+    updates.versionUpdates.pipe(filter(({ type }) => type === 'VERSION_READY')),
+    updates.unrecoverable,
+  ).subscribe(() => (outdated = true));
+  document.addEventListener('visibilitychange', () => {
+    if (!document.hidden) updates.checkForUpdate().catch(() => false);
+    else if (outdated && nothingToLose()) location.reload();
+  });
+}
