@@ -1,6 +1,8 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, devices } from '@playwright/test';
 
-export default defineConfig({
+const PHONES = { ios: devices['iPhone 15'], android: devices['Pixel 7'] };
+
+export default defineConfig<{ platform: string }>({
   testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: true,
@@ -17,4 +19,16 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: { executablePath: process.env['CHROMIUM_PATH'] },
   },
+  projects: [
+    { name: 'web', testIgnore: 'phone/**' },
+    { name: 'phone-app', testMatch: 'phone-app.setup.ts' },
+    // Chromium with the phone app's build and a stand-in for the native half of the bridge.
+    ...Object.entries(PHONES).map(([platform, { userAgent }]) => ({
+      name: platform,
+      dependencies: ['phone-app'],
+      grep: [/acceptance \d/, /\bphone[/\\]/],
+      ...(platform === 'ios' && { grepInvert: /@android/ }),
+      use: { platform, userAgent },
+    })),
+  ],
 });

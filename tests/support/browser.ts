@@ -1,5 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { Phone } from '../stand-ins/bridge/phone.ts';
+import { watchPreflights } from '../stand-ins/bridge/preflights.ts';
+import { APP_ORIGIN } from '../stand-ins/bridge/web-view.ts';
 import { startServer } from './server.ts';
 
 export { expect };
@@ -14,7 +17,23 @@ export const test = base.extend({
     await server.stop();
   },
 
-  baseURL: ({ server }, use) => use(server.url),
+  platform: ['web', { option: true }],
+  withFirebase: [false, { option: true }],
+
+  baseURL: ({ server, platform }, use) => use(platform === 'web' ? server.url : APP_ORIGIN),
+
+  /** The native side of the app, in the `ios` and `android` projects. */
+  phone: [
+    async ({ page, server, platform, withFirebase }, use) => {
+      if (platform === 'web') return use(undefined);
+      const phone = new Phone(page, platform, { withFirebase });
+      await phone.install(server.url);
+      const refusedPreflights = watchPreflights(page, platform, server.url);
+      await use(phone);
+      expect([...phone.faults, ...(await refusedPreflights())]).toEqual([]);
+    },
+    { auto: true },
+  ],
 
   /** Fails the test on a script error, a missing text or a breach of the Content-Security-Policy. */
   page: async ({ page }, use) => {
@@ -30,12 +49,18 @@ export const test = base.extend({
   },
 
   /** Opens the app at `path`, signed in as a user from `server.signUp()`. */
-  openAs: ({ page }, use) =>
+  openAs: ({ page, phone }, use) =>
     use(async (user, path = '/requests') => {
-      await page.goto('/icons/icon.svg');
-      await page.evaluate((token) => {
-        localStorage.setItem('CapacitorStorage.session:token', JSON.stringify(token));
-      }, user.token);
+      const token = JSON.stringify(user.token);
+      if (phone) {
+        phone.preferences.set('session:token', token);
+      } else {
+        await page.goto('/icons/icon.svg');
+        await page.evaluate(
+          (token) => localStorage.setItem('CapacitorStorage.session:token', token),
+          token,
+        );
+      }
       await page.goto(path);
     }),
 
