@@ -1,4 +1,4 @@
-import { addDays, addMonths, daysBetween, type Day } from '../../utils/day.ts';
+import { addDays, addMonths, type Day } from '../../utils/day.ts';
 import type { Channel } from './channels.ts';
 
 /** Whether a day is a public holiday in the company's country. */
@@ -36,11 +36,6 @@ export function legalDeadline(
 ): Day {
   const end = addDays(periodEnd(clock.receivedAt, clock.extended), clock.pausedDays);
   return workingDayFrom(end, isHoliday);
-}
-
-/** EDPB Guidelines 01/2022, para. 159. Both days count, so that nobody complains too early. */
-export function pauseLength(askedAt: Day, answeredAt: Day): number {
-  return daysBetween(askedAt, answeredAt) + 1;
 }
 
 /** Whether a letter or complaint of this day may call the company late. */

@@ -1,6 +1,7 @@
+import { addDays, daysBetween, type Day } from '../../utils/day.ts';
 import type { RequestEvent, RequestProgress } from '../contracts/requests.contract.ts';
 import { destinationOf } from './channels.ts';
-import { dueDate, legalDeadline, type IsHoliday } from './deadlines.ts';
+import { dueDate, isLegallyLate, legalDeadline, type IsHoliday } from './deadlines.ts';
 import { statusAfter, type RequestAction } from './request-moves.ts';
 
 type ReplyEvent = Extract<RequestEvent, { type: 'reply' }>;
@@ -109,7 +110,23 @@ export function progressOf(
 }
 
 /** The events since the last sending, that one included: earlier attempts have bounced. */
-export function currentAttempt(timeline: readonly RequestEvent[]): RequestEvent[] {
+export function currentAttempt<Event extends RequestEvent>(timeline: readonly Event[]): Event[] {
   const start = timeline.findLastIndex(({ type }) => type === 'sent');
   return start < 0 ? [] : timeline.slice(start);
+}
+
+/**
+ * How long an identity check stopped the clock (EDPB Guidelines 01/2022, para. 159). Its first and
+ * last day both count, so that nobody complains too early, but no day counts twice. A company
+ * that was already late gains nothing.
+ */
+export function pausedDaysFor(
+  progress: RequestProgress,
+  timeline: readonly RequestEvent[],
+  { askedAt, answeredAt }: { askedAt: Day; answeredAt: Day },
+): number {
+  if (isLegallyLate(progress, askedAt)) return 0;
+  const earlier = currentAttempt(timeline).filter(({ type }) => type === 'identity');
+  const start = earlier.reduce((from, { day }) => (day < from ? from : addDays(day, 1)), askedAt);
+  return Math.max(0, daysBetween(start, answeredAt) + 1);
 }

@@ -1,3 +1,68 @@
-import type { Job } from '../jobs/job.ts';
+import { setImmediate } from 'node:timers/promises';
+import { remindersFor, type Reminder } from '../../../shared/rules/reminders.ts';
+import { dayAt, type Day } from '../../../utils/day.ts';
+import { findUser, todayOf, type User } from '../account/user.ts';
+import type { Context } from '../context.ts';
+import type { Trx } from '../database/database.ts';
+import { DAILY, type Job } from '../jobs/job.ts';
+import { readRequests, updateDossier, usersWakingBy, withTimelines } from './requests.store.ts';
+import type { Dossier } from './stored-request.ts';
+import { markedOverdue } from './timeline.ts';
 
-export const requestJobs: Job[] = [];
+/** No user's day is later than this zone's. */
+const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
+
+/** After downtime only the latest reminder is worth sending. */
+function attend(before: Dossier, today: Day): { after: Dossier; toMail?: Reminder['kind'] } {
+  const { progress, remindedOn } = before.request;
+  const latest = remindersFor(progress).findLast(({ day }) => day <= today);
+  if (!latest) return { after: before };
+  const isNew = remindedOn === null || latest.day > remindedOn;
+  const request = { ...before.request, remindedOn: isNew ? latest.day : remindedOn };
+  const after = { ...before, request };
+  return {
+    after: latest.kind === 'overdue' ? markedOverdue(after) : after,
+    toMail: isNew ? latest.kind : undefined,
+  };
+}
+
+/** One mail of a kind for all the requests of the day, as many are sent at once. */
+async function attendUser(ctx: Context, trx: Trx, user: User): Promise<number> {
+  const today = todayOf(ctx, user);
+  const due = await readRequests(trx, user, { wakingBy: today });
+  const counts = new Map<Reminder['kind'], number>();
+  for (const before of await withTimelines(trx, user, due)) {
+    const { after, toMail } = attend(before, today);
+    await updateDossier(ctx, trx, user, { before, after });
+    if (toMail) counts.set(toMail, (counts.get(toMail) ?? 0) + 1);
+  }
+  if (user.emailVerified && user.profile.remindersOn) {
+    for (const [kind, count] of counts) {
+      await ctx.outbox.queue(trx, user, { kind: `request_${kind}`, values: { count } });
+    }
+  }
+  return due.length;
+}
+
+/** Marks requests overdue and mails reminders. One user's failure does not hold up the others. */
+async function attendDeadlines(ctx: Context, stopping: AbortSignal): Promise<number> {
+  const waking = await usersWakingBy(ctx.db.sql, dayAt(ctx.now(), EARLIEST_TIME_ZONE));
+  let attended = 0;
+  for (const [userId, day] of waking) {
+    if (stopping.aborted) break;
+    try {
+      const user = await findUser(ctx, ctx.db.sql, userId);
+      if (!user || todayOf(ctx, user) < day) continue;
+      attended += await ctx.db.asUser(userId, (trx) => attendUser(ctx, trx, user));
+    } catch (err) {
+      ctx.log.error({ err }, "could not attend to a user's deadlines");
+    }
+    // SQLite answers without ever yielding, which would keep calls waiting.
+    await setImmediate();
+  }
+  return attended;
+}
+
+export const requestJobs: Job[] = [
+  { name: 'requestDeadlines', schedule: DAILY, run: attendDeadlines },
+];

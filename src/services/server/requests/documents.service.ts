@@ -1,0 +1,87 @@
+import ical, { ICalAlarmType, ICalEventTransparency } from 'ical-generator';
+import type { Letter } from '../../../shared/contracts/letter.contract.ts';
+import type { FollowUp } from '../../../shared/contracts/request-steps.contract.ts';
+import { remindersFor } from '../../../shared/rules/reminders.ts';
+import { addDays, startOfDay, type Day } from '../../../utils/day.ts';
+import { HOUR, MINUTE } from '../../../utils/instant.ts';
+import { todayOf, type User } from '../account/user.ts';
+import type { Context } from '../context.ts';
+import { Failure, found } from '../failure.ts';
+import { letterPdf } from '../pdf/letter-pdf.ts';
+import { translate } from '../texts.ts';
+import { detailOf, getRequest } from './requests.service.ts';
+import { readDossier } from './requests.store.ts';
+import { followUpEvent } from './step-events.ts';
+
+const ALARM_HOUR = 9;
+
+export interface Download {
+  fileName: string;
+  mimeType: string;
+  content: Buffer | string;
+}
+
+async function pdfOf(letter: Letter, reference: string, day: Day): Promise<Download> {
+  const content = await letterPdf(letter);
+  return { fileName: `${reference}-${day}.pdf`, mimeType: 'application/pdf', content };
+}
+
+export async function requestPdf(ctx: Context, user: User, id: string): Promise<Download> {
+  const { letter, reference, letterDate } = await getRequest(ctx, user, id);
+  return pdfOf(letter, reference, letterDate);
+}
+
+export async function eventPdf(
+  ctx: Context,
+  user: User,
+  { id, eventId }: { id: string; eventId: string },
+): Promise<Download> {
+  const { request, timeline } = await readDossier(ctx.db.sql, user, id);
+  const letters = timeline.filter((event) => 'letter' in event);
+  const { letter, day } = found(letters.find((event) => event.id === eventId));
+  return pdfOf(letter, request.reference, day);
+}
+
+/** A follow-up to print, before it is marked as sent. */
+export async function followUpPdf(
+  ctx: Context,
+  user: User,
+  id: string,
+  followUp: FollowUp,
+): Promise<Download> {
+  const dossier = await readDossier(ctx.db.sql, user, id);
+  const step = { ...dossier, id, user, today: todayOf(ctx, user) };
+  const { letter, day } = followUpEvent(step, detailOf(ctx, user, dossier), followUp);
+  return pdfOf(letter, dossier.request.reference, day);
+}
+
+/** One all-day event. Its id stays and its sequence rises, so a new file replaces the old event. */
+export async function requestCalendar(ctx: Context, user: User, id: string): Promise<Download> {
+  const request = await getRequest(ctx, user, id);
+  const { dueAt, reference } = request;
+  if (dueAt === null) throw new Failure(409, 'step_not_allowed');
+  const { language, timeZone, remindersOn } = user.profile;
+  const company = request.brand ?? request.companyName;
+  const summary = translate(language, 'calendar.title', { company });
+  const now = ctx.now();
+  const alarms = (remindersOn ? remindersFor(request) : [])
+    .map(({ day }) => new Date(startOfDay(day, timeZone).getTime() + ALARM_HOUR * HOUR))
+    .filter((trigger) => trigger > now);
+
+  const calendar = ical({ prodId: { company: 'Data Rights', product: 'Data Rights' } });
+  calendar.createEvent({
+    id,
+    sequence: Math.floor(now.getTime() / MINUTE),
+    stamp: now,
+    allDay: true,
+    start: new Date(dueAt),
+    end: new Date(addDays(dueAt, 1)),
+    summary,
+    description: reference,
+    url: new URL(`/requests/${id}`, ctx.settings.PUBLIC_URL).href,
+    transparency: ICalEventTransparency.TRANSPARENT,
+    alarms: alarms.map((trigger) => ({ type: ICalAlarmType.display, trigger })),
+  });
+  const mimeType = 'text/calendar; charset=utf-8';
+  return { fileName: `${reference}.ics`, mimeType, content: calendar.toString() };
+}
