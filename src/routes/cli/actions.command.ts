@@ -1,3 +1,20 @@
 import type { Command } from 'commander';
+import { listAdminActions } from '../../services/server/operator/admin-log.ts';
+import { validated } from '../../services/server/operator/catalogue-entries.ts';
+import { actionQuerySchema } from '../../shared/contracts/operator.contract.ts';
+import { withContext } from './run.ts';
 
-export function actionsCommand(_program: Command): void {}
+export function actionsCommand(program: Command): void {
+  program
+    .command('actions')
+    .description('show the log of operator actions, the latest first')
+    .option('--limit <count>', 'how many to show (default: 100)')
+    .action((options: unknown) =>
+      withContext(async (ctx) => {
+        const { limit } = validated(actionQuerySchema, options);
+        for (const { createdAt, action, subject } of await listAdminActions(ctx, limit)) {
+          console.log([createdAt, action, subject].join('\t'));
+        }
+      }),
+    );
+}

@@ -1,3 +1,7 @@
 import type { Command } from 'commander';
+import { CLAIM_KIND } from '../../services/server/claims/claim-kind.ts';
+import { catalogueCommand } from './catalogue.ts';
 
-export function claimsCommand(_program: Command): void {}
+export function claimsCommand(program: Command): void {
+  catalogueCommand(program, CLAIM_KIND);
+}

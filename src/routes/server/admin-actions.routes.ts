@@ -1,4 +1,20 @@
+import * as z from 'zod/mini';
 import type { Context } from '../../services/server/context.ts';
-import type { Api } from './http/api.ts';
+import { listAdminActions } from '../../services/server/operator/admin-log.ts';
+import { actionQuerySchema, adminActionSchema } from '../../shared/contracts/operator.contract.ts';
+import { ADMIN, type Api } from './http/api.ts';
 
-export function adminActionsRoutes(_api: Api, _ctx: Context): void {}
+export function adminActionsRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/admin/actions',
+    {
+      config: ADMIN,
+      schema: {
+        summary: 'Read the log of operator actions, the latest first',
+        querystring: actionQuerySchema,
+        response: { 200: z.array(adminActionSchema) },
+      },
+    },
+    ({ query }) => listAdminActions(ctx, query.limit),
+  );
+}

@@ -1,4 +1,8 @@
+import { CLAIM_KIND } from '../../services/server/claims/claim-kind.ts';
 import type { Context } from '../../services/server/context.ts';
+import { catalogueRoutes } from './admin-catalogue.ts';
 import type { Api } from './http/api.ts';
 
-export function adminClaimsRoutes(_api: Api, _ctx: Context): void {}
+export function adminClaimsRoutes(api: Api, ctx: Context): void {
+  catalogueRoutes(api, ctx, CLAIM_KIND);
+}

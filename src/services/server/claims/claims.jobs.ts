@@ -1,3 +1,58 @@
-import type { Job } from '../jobs/job.ts';
+import { reminderDays, standingOf } from '../../../shared/rules/participation-steps.ts';
+import { addDays, dayAt, startOfDay } from '../../../utils/day.ts';
+import { after, HOUR } from '../../../utils/instant.ts';
+import { todayOf, type User } from '../account/user.ts';
+import type { Context } from '../context.ts';
+import { Failure } from '../failure.ts';
+import { DAILY, type Job } from '../jobs/job.ts';
+import { readClaim } from './claims.store.ts';
+import { acrossUsers } from './participants.store.ts';
+import { findParticipation, saveParticipation } from './participations.store.ts';
 
-export const claimJobs: Job[] = [];
+const MORNING = 8 * HOUR;
+
+/** Looks again every morning, as the operator may learn of a closing date at any time. */
+function remind(ctx: Context, user: User, id: string): Promise<boolean> {
+  const { timeZone, remindersOn } = user.profile;
+  const today = todayOf(ctx, user);
+  return ctx.db.asUser(user.id, async (trx) => {
+    const participation = await findParticipation(trx, user, id);
+    if (!participation?.remindAt) return false;
+    const claim = await readClaim(trx, participation.claimId);
+    const joinedOn = dayAt(new Date(participation.consentAt), timeZone);
+    const since = participation.remindedOn ?? joinedOn;
+    const isDue =
+      remindersOn &&
+      user.emailVerified &&
+      standingOf({ ...participation, claim }, today) === 'toRegister' &&
+      reminderDays(joinedOn, claim.closesAt).some((day) => since < day && day <= today);
+    if (isDue) {
+      const values = { title: claim.title, claimId: claim.id };
+      await ctx.outbox.queue(trx, user, { kind: 'claimReminder', values });
+    }
+    await saveParticipation(ctx, trx, user, {
+      ...participation,
+      remindedOn: isDue ? today : participation.remindedOn,
+      remindAt: after(startOfDay(addDays(today, 1), timeZone), MORNING),
+    });
+    return isDue;
+  });
+}
+
+function unlessUserIsGone(error: unknown): false {
+  if (error instanceof Failure && error.code === 'unauthorized') return false;
+  throw error;
+}
+
+async function remindToRegister(ctx: Context, stopping: AbortSignal): Promise<number> {
+  let sent = 0;
+  for await (const [user, { id }] of acrossUsers(ctx, { dueBy: ctx.now().toISOString() })) {
+    if (stopping.aborted) break;
+    if (await remind(ctx, user, id).catch(unlessUserIsGone)) sent += 1;
+  }
+  return sent;
+}
+
+export const claimJobs: Job[] = [
+  { name: 'claimReminders', schedule: DAILY, run: remindToRegister },
+];

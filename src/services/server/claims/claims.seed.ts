@@ -1,3 +1,7 @@
 import type { Context } from '../context.ts';
+import { seedCatalogue } from '../operator/import.service.ts';
+import { CLAIM_KIND } from './claim-kind.ts';
 
-export async function seedClaims(_ctx: Context): Promise<void> {}
+export function seedClaims(ctx: Context): Promise<void> {
+  return seedCatalogue(ctx, CLAIM_KIND);
+}

@@ -1,3 +1,4 @@
+import type { ParticipationStatus } from '../../../shared/contracts/participations.contract.ts';
 import type { UserRow } from '../database/columns.ts';
 import type { CatalogueRow } from '../operator/catalogue.tables.ts';
 
@@ -5,8 +6,8 @@ export interface ClaimTables {
   claims: CatalogueRow;
   participations: UserRow & {
     claimHash: string;
-    status: 'submitted' | 'accepted' | 'rejected' | 'withdrawn';
-    /** When the next mail about registering with the organiser is due. */
+    status: ParticipationStatus;
+    /** When to look again whether a reminder to register with the organiser is due. */
     remindAt: string | null;
   };
 }

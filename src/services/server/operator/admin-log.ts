@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { AdminAction } from '../../../shared/contracts/operator.contract.ts';
 import type { Core } from '../core.ts';
 import type { Sql } from '../database/database.ts';
 
@@ -12,5 +13,14 @@ export async function logAdminAction(
   await sql
     .insertInto('adminActions')
     .values({ id: randomUUID(), action, subject, createdAt: now().toISOString() })
+    .execute();
+}
+
+export function listAdminActions({ db }: Core, limit: number): Promise<AdminAction[]> {
+  return db.sql
+    .selectFrom('adminActions')
+    .selectAll()
+    .orderBy('createdAt', 'desc')
+    .limit(limit)
     .execute();
 }

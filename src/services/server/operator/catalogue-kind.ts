@@ -37,6 +37,8 @@ export interface CatalogueKind<Fields extends object> {
   /** Names an entry in the command line's list. */
   labelOf: (fields: Fields) => string;
   store: CatalogueStore<Fields>;
+  /** Throws where stored records forbid one of these changes. A dry run calls it too. */
+  checkChanges?: (trx: Trx, entries: Entry<Fields>[], ctx: Core) => Promise<void>;
   /** By field. A kind without them reads JSON only. */
   columns?: Record<string, CsvColumn>;
 }

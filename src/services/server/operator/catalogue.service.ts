@@ -48,6 +48,7 @@ export function changeEntry<Fields extends object>(
     if (holder && holder !== before) throw taken(holder);
     const retired = change.retired ?? before.retired;
     const entry: Entry<Fields> = { ...before, origin: 'operator', retired, fields };
+    await kind.checkChanges?.(trx, [entry], ctx);
     await kind.store.save(trx, [entry], ctx);
     const action = retired && !before.retired ? 'retire' : 'change';
     await logAdminAction(ctx, trx, `${kind.name}.${action}`, entry.key);

@@ -22,6 +22,7 @@ function importRows<Fields extends object>(
 ): Promise<Counts> {
   return editCatalogue(ctx, kind, async (trx, index) => {
     const { added, changed, named } = planImport(ctx, kind, index, rows, origin);
+    if (changed.length > 0) await kind.checkChanges?.(trx, changed, ctx);
     const dropped = [...new Set(index.values())]
       .filter((entry) => origin !== 'operator' && entry.origin === origin)
       .filter(({ id, retired }) => !retired && !named.has(id))

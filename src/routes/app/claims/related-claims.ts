@@ -1,0 +1,33 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { AccountState } from '../../../services/app/account/account.state.ts';
+import { ClaimsState } from '../../../services/app/claims/claims.state.ts';
+import { isOpen } from '../../../shared/rules/claim-eligibility.ts';
+import { ClaimRows } from './claim-rows.ts';
+
+/** The open claims that match one request or one leak. It takes no room when there are none. */
+@Component({
+  selector: 'app-related-claims',
+  imports: [ClaimRows, TranslocoPipe],
+  template: `<app-claim-rows [heading]="'claims.related' | transloco" [claims]="related()" />`,
+  styles: ':host { display: contents; }',
+})
+export class RelatedClaims {
+  readonly #account = inject(AccountState);
+  readonly #claims = inject(ClaimsState).claims;
+
+  readonly requestId = input('');
+  readonly leakId = input('');
+
+  protected readonly related = computed(() =>
+    (this.#claims.value() ?? []).filter(
+      (claim) =>
+        (claim.requestIds.includes(this.requestId()) || claim.leakIds.includes(this.leakId())) &&
+        isOpen(claim, this.#account.today()),
+    ),
+  );
+
+  constructor() {
+    void this.#claims.refresh();
+  }
+}

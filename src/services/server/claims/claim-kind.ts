@@ -1,0 +1,35 @@
+import {
+  claimFieldsSchema,
+  type ClaimFields,
+} from '../../../shared/contracts/claim-fields.contract.ts';
+import type { Core } from '../core.ts';
+import type { Trx } from '../database/database.ts';
+import { Failure } from '../failure.ts';
+import type { CatalogueKind, Entry } from '../operator/catalogue-kind.ts';
+import { claimStore } from './claims.store.ts';
+import { hasParticipants } from './participations.store.ts';
+
+function changesRecipient(before: ClaimFields, after: ClaimFields): boolean {
+  const isRenamed = before.organiser !== null && before.organiser !== after.organiser;
+  return before.mode !== after.mode || (after.mode === 'handover' && isRenamed);
+}
+
+/** Consent names who receives what, so that cannot change behind the participants' backs. */
+async function keepConsent(trx: Trx, entries: Entry<ClaimFields>[], core: Core): Promise<void> {
+  const stored = new Map((await claimStore.all(trx)).map(({ id, fields }) => [id, fields]));
+  for (const { id, key, fields } of entries) {
+    const before = stored.get(id);
+    if (before && changesRecipient(before, fields) && (await hasParticipants(core, trx, id))) {
+      throw new Failure(409, 'claim_has_participants', { values: { key } });
+    }
+  }
+}
+
+export const CLAIM_KIND: CatalogueKind<ClaimFields> = {
+  name: 'claims',
+  schema: claimFieldsSchema,
+  keyOf: ({ slug, companyName, title }) => slug ?? `${companyName}: ${title}`.toLowerCase(),
+  labelOf: ({ title, mode, status }) => `${title} (${mode}, ${status})`,
+  store: claimStore,
+  checkChanges: keepConsent,
+};

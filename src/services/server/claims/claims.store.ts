@@ -1,0 +1,20 @@
+import { hash } from 'node:crypto';
+import type { ClaimFields } from '../../../shared/contracts/claim-fields.contract.ts';
+import type { Claim } from '../../../shared/contracts/claims.contract.ts';
+import type { Sql } from '../database/database.ts';
+import { found } from '../failure.ts';
+import type { Entry } from '../operator/catalogue-kind.ts';
+import { tableStore } from '../operator/catalogue.store.ts';
+
+export const claimStore = tableStore<ClaimFields>('claims');
+
+/** To its participants a retired claim is a closed one. */
+export function claimOf({ id, retired, fields }: Entry<ClaimFields>): Claim & ClaimFields {
+  const terms = JSON.stringify([fields.questions, fields.mode, fields.organiser]);
+  const version = hash('sha256', terms).slice(0, 16);
+  return { ...fields, id, version, status: retired ? 'closed' : fields.status };
+}
+
+export async function readClaim(sql: Sql, id: string): Promise<Claim & ClaimFields> {
+  return claimOf(found(await claimStore.find(sql, id)));
+}

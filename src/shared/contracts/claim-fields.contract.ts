@@ -1,0 +1,96 @@
+import * as z from 'zod/mini';
+import { registrableDomain } from '../../utils/domain.ts';
+import { failsAs } from './errors.ts';
+import { CLAIM_MODES, CLAIM_STATUSES, MAX_QUESTIONS, OPT_MODES } from './claims.contract.ts';
+import { countrySchema, daySchema, idSchema, line, paragraphs, webUrlSchema } from './fields.ts';
+
+function orNull<Schema extends z.ZodMiniType>(
+  schema: Schema,
+): z.ZodMiniDefault<z.ZodMiniNullable<Schema>> {
+  return z._default(z.nullable(schema), null);
+}
+
+function listOf<Schema extends z.ZodMiniType>(
+  schema: Schema,
+  max = 50,
+): z.ZodMiniDefault<z.ZodMiniArray<Schema>> {
+  return z._default(z.array(schema).check(z.maxLength(max)), []);
+}
+
+const euros = z.int().check(z.gte(0), z.lte(10_000_000));
+
+const domainSchema = line(1, 253).check(
+  z.overwrite((text) => registrableDomain(text) ?? text),
+  z.refine((text) => registrableDomain(text) !== null, failsAs('invalid_url')),
+);
+
+const questionSchema = z.strictObject({
+  id: z.optional(line(1, 100)),
+  text: line(1, 500),
+  requiredAnswer: z.boolean(),
+});
+
+const givenSchema = z.strictObject({
+  slug: orNull(line(1, 100).check(z.toLowerCase())),
+  title: line(1, 200),
+  companyName: line(1, 200),
+  companyIds: listOf(idSchema),
+  companyDomains: listOf(domainSchema),
+  companyBrands: listOf(line(1, 200)),
+  /** False where a leak at the company says nothing about who is affected. */
+  matchLeaks: z._default(z.boolean(), true),
+  /** For a claim about one leak: the days between which providers date it. */
+  leak: orNull(z.strictObject({ from: daySchema, until: daySchema })),
+  countries: z.array(countrySchema).check(z.minLength(1), z.maxLength(50)),
+  summary: paragraphs(1, 4000),
+  questions: listOf(questionSchema, MAX_QUESTIONS),
+  compensationMin: orNull(euros),
+  compensationMax: orNull(euros),
+  compensationNote: orNull(line(1, 500)),
+  cost: orNull(line(1, 500)),
+  closesAt: orNull(daySchema),
+  status: z._default(z.enum(CLAIM_STATUSES), 'open'),
+  statusNote: orNull(paragraphs(1, 1000)),
+  confirmedOpen: z.optional(z.boolean()),
+  mode: z.optional(z.enum(CLAIM_MODES)),
+  optMode: orNull(z.enum(OPT_MODES)),
+  organiser: orNull(line(1, 200)),
+  organiserUrl: orNull(webUrlSchema),
+  joinUrl: orNull(webUrlSchema),
+  sourceUrl: orNull(webUrlSchema),
+  lastCheckedAt: orNull(daySchema),
+});
+
+/** A claim as the operator gives it. */
+export const claimFieldsSchema = z
+  .pipe(
+    givenSchema,
+    z.transform((given: z.infer<typeof givenSchema>) => {
+      const mode = given.mode ?? ((given.joinUrl ?? given.organiserUrl) ? 'external' : 'handover');
+      return {
+        ...given,
+        mode,
+        confirmedOpen: given.confirmedOpen ?? mode === 'handover',
+        questions: given.questions.map((asked, at) => ({ ...asked, id: asked.id ?? `q${at + 1}` })),
+      };
+    }),
+  )
+  .check(
+    z.refine((claim) => claim.mode === 'handover' || Boolean(claim.joinUrl ?? claim.organiserUrl), {
+      ...failsAs('required'),
+      path: ['organiserUrl'],
+    }),
+    z.refine((claim) => (claim.compensationMin ?? 0) <= (claim.compensationMax ?? Infinity), {
+      ...failsAs('range_reversed'),
+      path: ['compensationMax'],
+    }),
+    z.refine(({ leak }) => !leak || leak.from <= leak.until, {
+      ...failsAs('range_reversed'),
+      path: ['leak'],
+    }),
+    z.refine(({ questions }) => new Set(questions.map(({ id }) => id)).size === questions.length, {
+      ...failsAs('question_repeated'),
+      path: ['questions'],
+    }),
+  );
+export type ClaimFields = z.infer<typeof claimFieldsSchema>;
