@@ -1,4 +1,8 @@
+import { AUTHORITY_KIND } from '../../services/server/complaints/authorities.service.ts';
 import type { Context } from '../../services/server/context.ts';
+import { catalogueRoutes } from './admin-catalogue.ts';
 import type { Api } from './http/api.ts';
 
-export function adminAuthoritiesRoutes(_api: Api, _ctx: Context): void {}
+export function adminAuthoritiesRoutes(api: Api, ctx: Context): void {
+  catalogueRoutes(api, ctx, AUTHORITY_KIND);
+}

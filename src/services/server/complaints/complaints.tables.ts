@@ -1,1 +1,14 @@
-export interface ComplaintTables {}
+import type { ComplaintStatus } from '../../../shared/rules/complaint-steps.ts';
+import type { Day } from '../../../utils/day.ts';
+import type { UserRow } from '../database/columns.ts';
+import type { CatalogueRow } from '../operator/catalogue.tables.ts';
+
+export interface ComplaintTables {
+  authorities: CatalogueRow;
+  complaints: UserRow & {
+    requestId: string;
+    status: ComplaintStatus;
+    /** The day of the next reminder. Null once it has gone. */
+    remindAt: Day | null;
+  };
+}

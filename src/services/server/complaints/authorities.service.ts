@@ -1,0 +1,27 @@
+import {
+  authorityEntrySchema,
+  type Authority,
+  type AuthorityEntry,
+} from '../../../shared/contracts/authorities.contract.ts';
+import type { Sql } from '../database/database.ts';
+import type { CatalogueKind } from '../operator/catalogue-kind.ts';
+import { tableStore } from '../operator/catalogue.store.ts';
+
+export const AUTHORITY_KIND: CatalogueKind<AuthorityEntry> = {
+  name: 'authorities',
+  schema: authorityEntrySchema,
+  keyOf: ({ region, country }) => region ?? country,
+  labelOf: ({ name }) => name,
+  store: tableStore('authorities'),
+};
+
+/** By country. One that supervises only federal bodies comes last, so that nobody takes it by default. */
+export async function listAuthorities(sql: Sql, country?: string): Promise<Authority[]> {
+  const entries = await AUTHORITY_KIND.store.all(sql);
+  return entries
+    .filter(({ retired, fields }) => !retired && (!country || fields.country === country))
+    .map(({ id, fields }) => ({ id, ...fields }))
+    .sort(
+      (a, b) => a.country.localeCompare(b.country) || Number(a.federalOnly) - Number(b.federalOnly),
+    );
+}

@@ -1,0 +1,119 @@
+import { formatDay } from '../../utils/format.ts';
+import type { Authority } from '../contracts/authorities.contract.ts';
+import type { Basis } from '../contracts/complaints.contract.ts';
+import type { Block, Letter } from '../contracts/letter.contract.ts';
+import type { Sender } from '../contracts/requests.contract.ts';
+import type { ComplaintFacts } from '../rules/complaint-facts.ts';
+import { lastDayToFile } from '../rules/complaint-grounds.ts';
+import { ARTICLES, isErasure, type RequestType } from '../rules/request-types.ts';
+import { exhibitLabel, exhibitsOf, timelineOf, type EvidenceChoice } from './complaint-exhibits.ts';
+import { textOf, type LetterTexts } from './letter-texts.ts';
+import { composeLetter, paragraph } from './letter.ts';
+import { demandList, requestTitle } from './request-letter.ts';
+
+export interface ComplaintContent extends EvidenceChoice {
+  authority: Authority;
+  sender: Sender;
+  basis: Basis | null;
+  description: string;
+}
+
+/** It alleges nothing, so it stays true whatever is added to the timeline. */
+export function suggestedDescription(texts: LetterTexts, type: RequestType): string {
+  const aim = isErasure(type) ? 'erase' : type === 'access' ? type : 'other';
+  return textOf(texts, `complaint.suggestion.${aim}`);
+}
+
+function heading(texts: LetterTexts, name: string): Block {
+  return { kind: 'heading', text: textOf(texts, `complaint.heading.${name}`) };
+}
+
+function oneLine(text: string | null): string {
+  return (text ?? '').split('\n').filter(Boolean).join(', ');
+}
+
+/** Regulation 2025/2518, Article 4(1): who complains, and what identifies the company. */
+function parties(texts: LetterTexts, { sender, facts }: ComplaintContent): Block[] {
+  const { recipient, brand } = facts;
+  const details = (...lines: (string | null)[]): Block => ({
+    kind: 'list',
+    items: [...new Set(lines.map(oneLine))].filter(Boolean),
+  });
+  const name = brand && brand !== recipient.name ? `${recipient.name} (${brand})` : recipient.name;
+  return [
+    heading(texts, 'complainant'),
+    details(sender.fullName, sender.address, sender.email),
+    heading(texts, 'company'),
+    details(name, recipient.address, recipient.domain, recipient.email ?? recipient.formUrl),
+  ];
+}
+
+function objectionKeys({ objection, type, grounds }: ComplaintFacts): string[] {
+  if (!objection || grounds.length === 0) return [];
+  const isBesideThePoint = objection === 'retention' && !isErasure(type);
+  return [`complaint.objection.${isBesideThePoint ? 'retention_other' : objection}`];
+}
+
+function reasons(texts: LetterTexts, { facts, authority }: ComplaintContent): Block[] {
+  const { grounds, knownAt, missing, date } = facts;
+  const values = {
+    article: ARTICLES[facts.type],
+    deadline: formatDay(texts.language, facts.legalDeadline),
+    day: formatDay(texts.language, knownAt ?? date),
+  };
+  if (grounds.length === 0) {
+    return [
+      paragraph(texts, [`complaint.ground.${facts.waitUntil ? 'pending' : 'review'}`], values),
+    ];
+  }
+  const keys = [...grounds.map((ground) => `complaint.ground.${ground}`), ...objectionKeys(facts)];
+  const fileBy = lastDayToFile(authority, facts);
+  const inTime = fileBy && date <= fileBy ? ['complaint.in_time'] : [];
+  return [
+    paragraph(texts, keys, values),
+    ...(missing.length > 0
+      ? [paragraph(texts, ['complaint.missing']), demandList(texts, missing, facts)]
+      : []),
+    paragraph(texts, ['complaint.known', ...inTime], values),
+  ];
+}
+
+function demands(texts: LetterTexts, { grounds }: ComplaintFacts): Block {
+  const isOnlyLate = grounds.every((ground) => ground.startsWith('late_'));
+  const keys = [
+    grounds.length > 0 ? 'find' : 'examine',
+    ...(isOnlyLate ? [] : ['order']),
+    'inform',
+  ];
+  return { kind: 'list', items: keys.map((key) => textOf(texts, `complaint.demand.${key}`)) };
+}
+
+export function complaintLetter(texts: LetterTexts, content: ComplaintContent): Letter {
+  const { facts, authority, sender, basis, description } = content;
+  const destination = oneLine(facts.destination);
+  const title = requestTitle(texts, facts.type);
+  return composeLetter(texts, {
+    sender,
+    recipient: { name: authority.name, address: null },
+    date: facts.date,
+    subject: textOf(texts, 'complaint.title', { company: facts.recipient.name }),
+    blocks: [
+      paragraph(texts, ['complaint.opening', ...(basis ? [`complaint.basis.${basis}`] : [])]),
+      ...parties(texts, content),
+      heading(texts, 'facts'),
+      paragraph(texts, ['complaint.request', ...(destination ? ['complaint.destination'] : [])], {
+        title,
+        destination,
+      }),
+      { kind: 'paragraph', text: timelineOf(texts, facts).join(' ') },
+      heading(texts, 'description'),
+      { kind: 'quote', text: description },
+      heading(texts, 'grounds'),
+      ...reasons(texts, content),
+      heading(texts, 'demands'),
+      demands(texts, facts),
+      heading(texts, 'exhibits'),
+      { kind: 'list', items: exhibitsOf(content).map((exhibit) => exhibitLabel(texts, exhibit)) },
+    ],
+  });
+}

@@ -1,0 +1,76 @@
+import { addDays, addMonths, type Day } from '../../utils/day.ts';
+import type { RequestEvent } from '../contracts/requests.contract.ts';
+import type { ChecklistItem } from './checklist.ts';
+import { isLegallyLate } from './deadlines.ts';
+import type { ReplyKind } from './request-moves.ts';
+
+type Reply = Extract<RequestEvent, { type: 'reply' }>;
+type Ground = 'silence' | 'late_extension' | 'late_answer' | 'refusal' | 'incomplete';
+
+/** The replies that deal with the request's substance. */
+const ANSWERS: ReplyKind[] = ['answered', 'partial', 'refused', 'fee_requested', 'no_data'];
+
+/** How long before a national time limit the user is warned. */
+const WARNING_DAYS = 30;
+
+export interface Allegations {
+  /** Empty while the company still has time and has refused nothing. */
+  grounds: Ground[];
+  /** What the company said in its defence. */
+  objection: Reply['reason'];
+  missing: ChecklistItem[];
+  /** When the user learned of the infringement. */
+  knownAt: Day | null;
+  /** Without an answer, the first day on which the company may be called late. */
+  waitUntil: Day | null;
+}
+
+function objectionIn(reply: Reply | undefined): Reply['reason'] {
+  if (reply?.kind === 'fee_requested') return 'fee';
+  return reply?.kind === 'use_form' ? 'portal' : (reply?.reason ?? null);
+}
+
+/** What a complaint of this day may allege. `events` are those since the request was sent. */
+export function allegationsOf(
+  events: readonly RequestEvent[],
+  legalDeadline: Day,
+  today: Day,
+): Allegations {
+  const replies = events.filter((event) => event.type === 'reply');
+  const answers = replies.filter(({ kind }) => ANSWERS.includes(kind));
+  const [answeredAt] = answers.map(({ day }) => day).sort();
+  const answer = answers.at(-1);
+  const sinceAnswer = answer ? events.slice(events.indexOf(answer)) : [];
+  const missing = sinceAnswer.findLast((event) => event.type === 'checklist')?.missing;
+  const late = isLegallyLate({ legalDeadline }, answeredAt ?? today);
+  const extensions = replies.filter(({ kind }) => kind === 'extension');
+
+  const holds: Record<Ground, boolean> = {
+    silence: late && !answer,
+    late_answer: late && answer !== undefined,
+    late_extension: late && extensions.length > 0 && extensions.every((reply) => reply.late),
+    refusal: answer?.kind === 'refused' || answer?.kind === 'fee_requested',
+    incomplete: missing ? missing.length > 0 : answer?.kind === 'partial',
+  };
+  const grounds = (Object.keys(holds) as Ground[]).filter((ground) => holds[ground]);
+  const firstLateDay = addDays(legalDeadline, 1);
+  return {
+    grounds,
+    objection: objectionIn(answer ?? replies.at(-1)),
+    missing: missing ?? [],
+    knownAt: grounds.length === 0 ? null : late || !answeredAt ? firstLateDay : answeredAt,
+    waitUntil: late || answer ? null : firstLateDay,
+  };
+}
+
+/** The last day for a complaint, where the authority's country sets a limit. */
+export function lastDayToFile(
+  { timeLimitMonths }: { timeLimitMonths: number | null },
+  { knownAt }: Pick<Allegations, 'knownAt'>,
+): Day | null {
+  return timeLimitMonths && knownAt ? addMonths(knownAt, timeLimitMonths) : null;
+}
+
+export function warningDay(fileBy: Day): Day {
+  return addDays(fileBy, -WARNING_DAYS);
+}
