@@ -1,3 +1,32 @@
 import type { Command } from 'commander';
+import { importDirectory } from '../../services/server/companies/directory/directory.service.ts';
+import type { Context } from '../../services/server/context.ts';
+import { logAdminAction } from '../../services/server/operator/admin-log.ts';
+import { withContext } from './run.ts';
 
-export function directoryCommand(_program: Command): void {}
+const RECORDS_PER_LINE = 500;
+
+function onProgress(done: number, total: number): void {
+  if (done % RECORDS_PER_LINE === 0 || done === total) console.log(`Read ${done} of ${total}.`);
+}
+
+async function importFrom(ctx: Context, source = ctx.settings.DIRECTORY_SOURCE): Promise<void> {
+  console.log('Fetching the directory.');
+  const { added, changed, unchanged, skipped } = await importDirectory(ctx, source, { onProgress });
+  const counts = `${added} added, ${changed} changed, ${unchanged} unchanged, ${skipped.length} skipped`;
+  await logAdminAction(ctx, ctx.db.sql, 'directory.import', counts);
+  for (const { folder, name, reason } of skipped) {
+    console.log(`Skipped ${folder}/${name}.json: ${reason}`);
+  }
+  console.log(`${counts}.`);
+}
+
+export function directoryCommand(program: Command): void {
+  program
+    .command('directory')
+    .description('work with the open company directory')
+    .command('import', { isDefault: true })
+    .description('import the directory now')
+    .argument('[source]', 'address or path of a .tar.gz (default: DIRECTORY_SOURCE)')
+    .action((source?: string) => withContext((ctx) => importFrom(ctx, source)));
+}

@@ -1,11 +1,39 @@
-import { getCompany } from '../../services/server/companies/companies.service.ts';
-import { addCustomCompany } from '../../services/server/companies/custom-companies.service.ts';
+import * as z from 'zod/mini';
+import { getCompanies, getCompany } from '../../services/server/companies/companies.service.ts';
+import {
+  addCustomCompany,
+  changeCustomCompany,
+} from '../../services/server/companies/custom-companies.service.ts';
+import { reportCompany } from '../../services/server/companies/reports.service.ts';
+import { searchCompanies } from '../../services/server/companies/search.service.ts';
 import type { Context } from '../../services/server/context.ts';
-import { companySchema, customCompanySchema } from '../../shared/contracts/companies.contract.ts';
+import {
+  companyLookupSchema,
+  companyQuerySchema,
+  companyReportInputSchema,
+  companySchema,
+  customCompanySchema,
+} from '../../shared/contracts/companies.contract.ts';
 import { idParams } from '../../shared/contracts/fields.ts';
+import { companyDiscoveryRoutes } from './company-discovery.routes.ts';
 import { USER, type Api } from './http/api.ts';
 
 export function companiesRoutes(api: Api, ctx: Context): void {
+  void api.register((scope: Api) => companyDiscoveryRoutes(scope, ctx));
+
+  api.get(
+    '/companies',
+    {
+      config: USER,
+      schema: {
+        summary: 'Search the companies, or list the popular ones',
+        querystring: companyQuerySchema,
+        response: { 200: z.array(companySchema) },
+      },
+    },
+    ({ user, query }) => searchCompanies(ctx, user, query.q),
+  );
+
   api.get(
     '/companies/:id',
     {
@@ -13,6 +41,22 @@ export function companiesRoutes(api: Api, ctx: Context): void {
       schema: { summary: 'Read a company', params: idParams, response: { 200: companySchema } },
     },
     ({ user, params }) => getCompany(ctx, user, params.id),
+  );
+
+  api.post(
+    '/companies/lookup',
+    {
+      config: USER,
+      schema: {
+        summary: 'Read many companies',
+        body: companyLookupSchema,
+        response: { 200: z.array(companySchema) },
+      },
+    },
+    async ({ user, body: { ids } }) => {
+      const companies = await getCompanies(ctx, user, ids);
+      return ids.flatMap((id) => companies.get(id) ?? []);
+    },
   );
 
   api.post(
@@ -27,5 +71,34 @@ export function companiesRoutes(api: Api, ctx: Context): void {
     },
     async ({ user, writeId, body }, reply) =>
       reply.code(201).send(await addCustomCompany(ctx, user, writeId, body)),
+  );
+
+  api.put(
+    '/companies/:id',
+    {
+      config: USER,
+      schema: {
+        summary: 'Correct a custom company',
+        params: idParams,
+        body: customCompanySchema,
+        response: { 200: companySchema },
+      },
+    },
+    ({ user, params, body }) => changeCustomCompany(ctx, user, params.id, body),
+  );
+
+  api.post(
+    '/companies/:id/reports',
+    {
+      config: USER,
+      schema: {
+        summary: 'Tell the operator that an address is wrong',
+        params: idParams,
+        body: companyReportInputSchema,
+        response: { 201: idParams },
+      },
+    },
+    async ({ user, writeId, params, body }, reply) =>
+      reply.code(201).send(await reportCompany(ctx, user, writeId, params.id, body)),
   );
 }

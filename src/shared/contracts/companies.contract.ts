@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { failsAs } from './errors.ts';
-import { emailSchema, idSchema, line, paragraphs, webUrlSchema } from './fields.ts';
+import { emailSchema, idSchema, instantSchema, line, paragraphs, webUrlSchema } from './fields.ts';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_COMPANIES_PER_LOOKUP = 1000;
@@ -29,8 +29,8 @@ const neededIdentifierSchema = z.object({
 export type NeededIdentifier = z.infer<typeof neededIdentifierSchema>;
 
 export const companySchema = z.object({
-  /** The slug, or a UUID for a custom company. */
   id: z.string(),
+  /** Null for a custom company. It serves in place of the id, too. */
   slug: z.nullable(z.string()),
   /** The legal name. */
   name: z.string(),
@@ -74,7 +74,9 @@ export const companyQuerySchema = z.object({
 });
 
 /** A field that a form may leave empty. */
-function blankOr(schema: z.ZodMiniString<string>): z.ZodMiniType<string | null | undefined> {
+export function blankOr<Value>(
+  schema: z.ZodMiniType<Value>,
+): z.ZodMiniOptional<z.ZodMiniType<Value | null>> {
   const blankToNull = (value: unknown): unknown =>
     typeof value === 'string' && !value.trim() ? null : value;
   return z.optional(z.pipe(z.transform(blankToNull), z.nullable(schema)));
@@ -113,6 +115,8 @@ export const PACK_KINDS = [
   'finance',
   'telecommunication',
   'commerce',
+  'insurance',
+  'public-authorities',
 ] as const;
 export type PackKind = (typeof PACK_KINDS)[number];
 
@@ -141,3 +145,17 @@ export const companyReportInputSchema = z.object({
   note: blankOr(paragraphs(1, 1000)),
 });
 export type CompanyReportInput = z.infer<typeof companyReportInputSchema>;
+
+/** What the operator sees of a report. It does not say who made it. */
+export const companyReportSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  slug: z.string(),
+  name: z.string(),
+  problem: z.enum(REPORT_PROBLEMS),
+  /** The address as it stood when it was reported. */
+  reported: z.nullable(z.string()),
+  note: z.nullable(z.string()),
+  createdAt: instantSchema,
+});
+export type CompanyReport = z.infer<typeof companyReportSchema>;

@@ -1,3 +1,7 @@
 import type { Context } from '../context.ts';
+import { seedCatalogue } from '../operator/import.service.ts';
+import { COMPANY_KIND } from './company-kind.ts';
 
-export async function seedCompanies(_ctx: Context): Promise<void> {}
+export function seedCompanies(ctx: Context): Promise<void> {
+  return seedCatalogue(ctx, COMPANY_KIND);
+}

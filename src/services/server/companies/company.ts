@@ -1,5 +1,6 @@
 import type { Company } from '../../../shared/contracts/companies.contract.ts';
 import { registrableDomain } from '../../../utils/domain.ts';
+import { countryOfAddress } from './country-names.ts';
 
 type Given = Pick<Company, 'id' | 'name' | 'origin'> & {
   [Field in keyof Company]?: Company[Field] | null;
@@ -15,10 +16,9 @@ function bestChannel({ channel, privacyEmail, formUrl, address }: Given): Compan
 export function completeCompany(given: Given): Company {
   const sites = [given.domain, given.website, ...(given.domains ?? [])];
   const domains = [...new Set(sites.flatMap((site) => (site && registrableDomain(site)) || []))];
-  const custom = given.origin === 'custom';
   return {
     id: given.id,
-    slug: custom ? null : given.id,
+    slug: given.slug ?? null,
     name: given.name,
     displayName: given.displayName ?? given.name,
     brands: given.brands ?? [],
@@ -28,7 +28,8 @@ export function completeCompany(given: Given): Company {
     privacyEmail: given.privacyEmail ?? null,
     formUrl: given.formUrl ?? null,
     address: given.address ?? null,
-    leadAuthorityCountry: given.leadAuthorityCountry ?? null,
+    leadAuthorityCountry:
+      given.leadAuthorityCountry ?? countryOfAddress(given.address ?? '') ?? null,
     countries: given.countries ?? [],
     channel: bestChannel(given),
     language: given.language ?? null,
@@ -37,7 +38,7 @@ export function completeCompany(given: Given): Company {
     sources: given.sources ?? [],
     origin: given.origin,
     retired: given.retired ?? false,
-    custom,
+    custom: given.origin === 'custom',
     ownerUserId: given.ownerUserId ?? null,
   };
 }

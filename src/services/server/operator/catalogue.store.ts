@@ -15,18 +15,19 @@ interface TableStore<Fields> extends CatalogueStore<Fields> {
   find: (sql: Sql, id: string) => Promise<Entry<Fields> | undefined>;
 }
 
+export function toEntry<Fields>(row: CatalogueRow): Entry<Fields> {
+  return { ...row, retired: row.retired === 1, fields: JSON.parse(row.fields) as Fields };
+}
+
 /** The store of a table that was made with `createCatalogueTable`. */
 export function tableStore<Fields>(table: CatalogueTable): TableStore<Fields> {
   const on = (sql: Sql): Kysely<Record<string, CatalogueRow>> => sql as never;
-  const toEntry = (row: CatalogueRow): Entry<Fields> => ({
-    ...row,
-    retired: row.retired === 1,
-    fields: JSON.parse(row.fields) as Fields,
-  });
   const name: string = table;
   return {
     async all(sql) {
-      return (await on(sql).selectFrom(name).selectAll().orderBy('key').execute()).map(toEntry);
+      return (await on(sql).selectFrom(name).selectAll().orderBy('key').execute()).map(
+        toEntry<Fields>,
+      );
     },
     async find(sql, id) {
       const row = await on(sql)

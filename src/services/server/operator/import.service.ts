@@ -61,11 +61,14 @@ export function syncEntries<Fields extends object>(
   return importRows(ctx, kind, numbered(inputs), origin);
 }
 
+export async function readSeed({ name }: { name: string }): Promise<unknown[]> {
+  return JSON.parse(await readFile(packagePath('data', `${name}.json`), 'utf8')) as unknown[];
+}
+
 /** Brings in `data/<name>.json`. */
 export async function seedCatalogue<Fields extends object>(
   ctx: Core,
   kind: CatalogueKind<Fields>,
 ): Promise<void> {
-  const text = await readFile(packagePath('data', `${kind.name}.json`), 'utf8');
-  await syncEntries(ctx, kind, JSON.parse(text) as unknown[], 'seed');
+  await syncEntries(ctx, kind, await readSeed(kind), 'seed');
 }

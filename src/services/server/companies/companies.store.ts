@@ -1,0 +1,63 @@
+import type { Company } from '../../../shared/contracts/companies.contract.ts';
+import type { Sql } from '../database/database.ts';
+import type { CatalogueStore, Entry } from '../operator/catalogue-kind.ts';
+import { tableStore, toEntry } from '../operator/catalogue.store.ts';
+import type { CompanyTables } from './companies.tables.ts';
+import type { CompanyFields } from './company-fields.ts';
+import { completeCompany } from './company.ts';
+import { guessDisplayName } from './display-name.ts';
+
+export type CompanyEntry = Entry<CompanyFields>;
+
+const table = tableStore<CompanyFields>('companies');
+
+export const companyStore: CatalogueStore<CompanyFields> = {
+  all: table.all,
+  async save(trx, entries, ctx) {
+    await table.save(trx, entries, ctx);
+    await trx
+      .updateTable('companyCatalogue')
+      .set((row) => ({ revision: row('revision', '+', 1) }))
+      .execute();
+  },
+};
+
+export function readCatalogueState(sql: Sql): Promise<CompanyTables['companyCatalogue']> {
+  return sql.selectFrom('companyCatalogue').selectAll().executeTakeFirstOrThrow();
+}
+
+export function companyOfEntry({ id, key, origin, retired, fields }: CompanyEntry): Company {
+  const slug = fields.slug ?? key;
+  const { name, brands = [], domain, website = domain && `https://${domain}` } = fields;
+  return completeCompany({
+    ...fields,
+    id,
+    slug,
+    website,
+    retired,
+    displayName: fields.displayName ?? guessDisplayName(slug, name, brands),
+    origin: origin === 'seed' ? 'starter' : origin,
+  });
+}
+
+/** The entries with these ids or keys, the retired ones too. */
+export async function findEntries(sql: Sql, names: string[]): Promise<CompanyEntry[]> {
+  if (names.length === 0) return [];
+  const rows = await sql
+    .selectFrom('companies')
+    .selectAll()
+    .where((row) => row.or([row('id', 'in', names), row('key', 'in', names)]))
+    .execute();
+  return rows.map(toEntry<CompanyFields>);
+}
+
+export async function entriesAfter(sql: Sql, key: string, limit: number): Promise<CompanyEntry[]> {
+  const rows = await sql
+    .selectFrom('companies')
+    .selectAll()
+    .where('key', '>', key)
+    .orderBy('key')
+    .limit(limit)
+    .execute();
+  return rows.map(toEntry<CompanyFields>);
+}

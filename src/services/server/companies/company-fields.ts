@@ -1,0 +1,97 @@
+import * as z from 'zod/mini';
+import {
+  blankOr,
+  COMPANY_CHANNELS,
+  COMPANY_QUALITIES,
+  IDENTIFIER_KINDS,
+  PACK_KINDS,
+} from '../../../shared/contracts/companies.contract.ts';
+import { failsAs } from '../../../shared/contracts/errors.ts';
+import {
+  emailSchema,
+  languageSchema,
+  line,
+  paragraphs,
+  webUrlSchema,
+} from '../../../shared/contracts/fields.ts';
+import { registrableDomain } from '../../../utils/domain.ts';
+import { countryNamed, isCountryCode } from './country-names.ts';
+import { wordsOf } from '../../../utils/words.ts';
+
+const MAX_SLUG_LENGTH = 100;
+
+const slugSchema = line(1, MAX_SLUG_LENGTH).check(
+  z.toLowerCase(),
+  z.regex(/^[\p{L}\p{N}-]+$/u, failsAs('invalid_slug')),
+);
+
+const worldCountrySchema = line(1, 100).check(
+  z.overwrite((text) => {
+    const code = text.toUpperCase();
+    return isCountryCode(code) ? code : (countryNamed(text) ?? text);
+  }),
+  z.refine(isCountryCode, failsAs('not_a_country')),
+);
+
+const domainSchema = line(1, 2000).check(
+  z.overwrite((text) => registrableDomain(text) ?? text),
+  z.refine((text) => registrableDomain(text) !== null, failsAs('invalid_url')),
+);
+
+function listOf<Item>(
+  item: z.ZodMiniType<Item>,
+  max: number,
+): z.ZodMiniOptional<z.ZodMiniType<Item[]>> {
+  return z.optional(z.array(item).check(z.maxLength(max)));
+}
+
+const identifierSchema = z
+  .strictObject({
+    kind: z.enum(IDENTIFIER_KINDS),
+    label: z._default(z.nullable(line(1, 200)), null),
+    required: z._default(z.boolean(), true),
+  })
+  .check(
+    z.refine(({ kind, label }) => kind !== 'other' || label !== null, {
+      ...failsAs('required'),
+      path: ['label'],
+    }),
+  );
+
+/** A pack without a country is offered wherever the company is. */
+const packSchema = z.strictObject({
+  kind: z.enum(PACK_KINDS),
+  country: z.optional(worldCountrySchema),
+});
+
+/** An entry of the catalogue, as the starter list, the directory and the operator give it. */
+export const companyFieldsSchema = z.strictObject({
+  slug: blankOr(slugSchema),
+  name: line(2, 200).check(z.regex(/[\p{L}\p{N}]/u, failsAs('invalid_value'))),
+  displayName: blankOr(line(1, 200)),
+  brands: listOf(line(1, 200), 500),
+  domain: blankOr(domainSchema),
+  domains: listOf(domainSchema, 500),
+  website: blankOr(webUrlSchema),
+  privacyEmail: blankOr(emailSchema),
+  formUrl: blankOr(webUrlSchema),
+  address: blankOr(paragraphs(1, 300)),
+  leadAuthorityCountry: blankOr(worldCountrySchema),
+  countries: listOf(worldCountrySchema, 250),
+  channel: blankOr(z.enum(COMPANY_CHANNELS)),
+  language: blankOr(languageSchema),
+  identifiers: listOf(identifierSchema, 10),
+  quality: blankOr(z.enum(COMPANY_QUALITIES)),
+  sources: listOf(webUrlSchema, 50),
+  packs: listOf(packSchema, 100),
+  popularity: z.optional(z.int().check(z.gte(0), z.lte(100))),
+  /** The slug of the company that took over from this retired one. */
+  replacedBy: blankOr(slugSchema),
+  /** The spec's record has it. A company of the catalogue is never custom. */
+  custom: z.optional(z.literal(false)),
+});
+export type CompanyFields = z.infer<typeof companyFieldsSchema>;
+
+export function slugOf({ slug, name }: CompanyFields): string {
+  return slug ?? wordsOf(name).join('-').slice(0, MAX_SLUG_LENGTH);
+}

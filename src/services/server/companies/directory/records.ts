@@ -1,0 +1,34 @@
+import * as z from 'zod/mini';
+
+const text = z.optional(z.string());
+const texts = z._default(z.array(z.string()), []);
+
+/** The parts of the directory's schema.json that are used. Fields it adds later are ignored. */
+export const companyRecordSchema = z.object({
+  slug: z.string().check(z.minLength(1)),
+  name: z.string(),
+  'relevant-countries': texts,
+  runs: texts,
+  address: text,
+  email: text,
+  webform: text,
+  web: text,
+  sources: texts,
+  'required-elements': z._default(
+    z.array(z.object({ desc: z.string(), type: text, optional: z.optional(z.boolean()) })),
+    [],
+  ),
+  'request-language': text,
+  'suggested-transport-medium': text,
+  'custom-access-template': text,
+  quality: text,
+});
+export type CompanyRecord = z.infer<typeof companyRecordSchema>;
+
+export const obsoleteRecordSchema = z.object({
+  slug: z.string().check(z.minLength(1)),
+  name: z.string(),
+  'redirect-to': text,
+});
+
+export const packRecordsSchema = z.array(z.object({ slug: z.string(), companies: texts }));

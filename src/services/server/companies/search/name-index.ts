@@ -1,0 +1,61 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import type { Listing } from './listing.ts';
+import { nameWords, runsOf, termOf } from '../../../../utils/words.ts';
+
+const MAX_JOINED_WORDS = 3;
+
+/** How much of a name a term covers. */
+export type Place = 'whole' | 'start' | 'inside';
+
+/** One of the names that a company goes by. */
+export interface Name {
+  listing: Listing;
+  /** What a result shows when this name matched. */
+  shown: string;
+  /** 0 for the company's own name, more for a lesser one. */
+  remoteness: number;
+  length: number;
+}
+
+export type Postings = Partial<Record<Place, Name[]>>;
+export type NameIndex = SearchableMap<Postings>;
+
+export function createNameIndex(): NameIndex {
+  return new SearchableMap<Postings>();
+}
+
+export function labelOf(domain: string): string {
+  return domain.slice(0, domain.indexOf('.'));
+}
+
+type Naming = [text: string, shown: string, remoteness: number];
+
+function namingsOf({ company }: Listing): Naming[] {
+  const { displayName, name, brands, domain, slug } = company;
+  return [
+    [displayName, displayName, 0],
+    [name, displayName, 2],
+    ...brands.map((brand): Naming => [brand, brand, 5]),
+    // People leave the ending off a name such as Pyszne.pl.
+    ...[displayName, ...brands]
+      .filter((brand) => /^[^\s.]+\.[a-z]{2,3}$/i.test(brand))
+      .map((brand): Naming => [labelOf(brand), brand, 6]),
+    [slug ?? '', displayName, 6],
+    [labelOf(domain), displayName, 8],
+  ];
+}
+
+export function indexNames(index: NameIndex, listing: Listing): void {
+  const seen = new Set(['']);
+  for (const [text, shown, remoteness] of namingsOf(listing)) {
+    const words = nameWords(text);
+    const whole = termOf(words);
+    if (seen.has(whole)) continue;
+    seen.add(whole);
+    const name = { listing, shown, remoteness, length: whole.length };
+    for (const { start, items } of runsOf(words, MAX_JOINED_WORDS)) {
+      const place = start > 0 ? 'inside' : items.length < words.length ? 'start' : 'whole';
+      (index.fetch(termOf(items), () => ({}))[place] ??= []).push(name);
+    }
+  }
+}

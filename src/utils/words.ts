@@ -1,0 +1,71 @@
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  þ: 'th',
+  ς: 'σ',
+};
+
+const LEGAL_FORMS = new Set(
+  `ab ad ag aktiengesellschaft aps as asa bv bvba cie co company corp corporation dac doo eg ehf ek
+  eood ev gag gbr ggmbh gmbh haftungsbeschrankt inc incorporated kft kg kgaa limited llc llp lp ltd
+  ltda mbh nv nyrt ohg oo ood ou oy oyj plc pte pty publ rl sa sarl sas sasu sau sca scs se sia sl
+  slu sp spa sprl srl sro uab uc ug unlimited vos vvag z zrt`.split(/\s+/),
+);
+
+/** Said aloud where a name has `&` or `+`. */
+const CONNECTORS = new Set(['and', 'und', 'et']);
+
+/** Lower-case words without accents. Dotted initials, as in `S.p.A.`, are one word. */
+export function wordsOf(text: string): string[] {
+  const plain = text
+    .replace(/['’´`®™]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(/[ßæœøłđðħıþς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/(?<=(?:^|[^\p{L}\p{N}])\p{L})[./](?=\p{L}(?![\p{L}\p{N}]))/gu, '');
+  return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+export function isLegalForm(word: string): boolean {
+  return LEGAL_FORMS.has(word);
+}
+
+/** The words that tell one name from another. A first word always does: `AB Tasty`, `SAS`. */
+export function nameWords(text: string): string[] {
+  return wordsOf(text).filter(
+    (word, index) => index === 0 || !(isLegalForm(word) || CONNECTORS.has(word)),
+  );
+}
+
+/** One spelling for split and joined words, and for `ü`, `ue` and `u`. */
+export function termOf(words: string[]): string {
+  return words.join('').replace(/(?<=[aou])e+/g, '');
+}
+
+export function nameTerm(text: string): string {
+  return termOf(nameWords(text));
+}
+
+export interface Run<Item> {
+  start: number;
+  items: Item[];
+}
+
+/** Every stretch of neighbours up to `maxLength`, and the whole list. */
+export function runsOf<Item>(items: Item[], maxLength: number): Run<Item>[] {
+  const runs = items.length > maxLength ? [{ start: 0, items }] : [];
+  for (let start = 0; start < items.length; start++) {
+    for (let end = start + 1; end <= Math.min(start + maxLength, items.length); end++) {
+      runs.push({ start, items: items.slice(start, end) });
+    }
+  }
+  return runs;
+}
