@@ -1,3 +1,24 @@
 import type { Routes } from '@angular/router';
+import { legalRoutes } from '../welcome/welcome.routes.ts';
 
-export const profileRoutes: Routes = [];
+export const profileRoutes: Routes = [
+  { path: '', loadComponent: () => import('./profile.page.ts').then((file) => file.ProfilePage) },
+  {
+    path: 'details',
+    loadComponent: () => import('./details.page.ts').then((file) => file.DetailsPage),
+  },
+  { path: 'email', loadComponent: () => import('./email.page.ts').then((file) => file.EmailPage) },
+  {
+    path: 'password',
+    loadComponent: () => import('./password.page.ts').then((file) => file.PasswordPage),
+  },
+  {
+    path: 'two-step',
+    loadComponent: () => import('./second-factor.page.ts').then((file) => file.SecondFactorPage),
+  },
+  {
+    path: 'sessions',
+    loadComponent: () => import('./sessions.page.ts').then((file) => file.SessionsPage),
+  },
+  ...legalRoutes,
+];

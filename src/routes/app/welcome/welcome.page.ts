@@ -1,51 +1,68 @@
-import { Component, inject } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
+import { Component, inject, signal } from '@angular/core';
+import { ActivatedRoute, RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
-import { AccountState } from '../../../services/app/account/account.state.ts';
-import { Form } from '../../../services/app/form.ts';
-import { signInSchema } from '../../../shared/contracts/auth.contract.ts';
-import { FormError } from '../components/form-error.ts';
+import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
-import { TextField } from '../components/text-field.ts';
+import { Intro } from './intro.ts';
+import { LanguagePicker } from './language-picker.ts';
+import { SignInForm } from './sign-in-form.ts';
+
+const REASONS = ['expired', 'signed-out', 'deleted', 'reset'];
 
 @Component({
   selector: 'app-welcome-page',
-  imports: [FormError, IonButton, Page, TextField, TranslocoPipe],
+  imports: [Intro, LanguagePicker, Notice, Page, RouterLink, SignInForm, TranslocoPipe],
   template: `
     <app-page heading="Data Rights">
-      <form class="stack" novalidate (submit)="$event.preventDefault(); signIn()">
-        <app-text-field
-          kind="email"
-          autocomplete="email"
-          [field]="form.fields.email"
-          [label]="'welcome.email' | transloco"
-        />
-        <app-text-field
-          kind="password"
-          autocomplete="current-password"
-          [field]="form.fields.password"
-          [label]="'welcome.password' | transloco"
-        />
-        <app-form-error [message]="form.error()" />
-        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
-          'welcome.signIn' | transloco
-        }}</ion-button>
-      </form>
+      @if (reason) {
+        <app-notice role="status" [tone]="reason === 'expired' ? 'info' : 'success'">
+          {{ 'welcome.reason.' + reason | transloco }}
+        </app-notice>
+      }
+      <app-intro />
+      <div class="stack tight">
+        <app-sign-in-form [creating]="creating()" (signedIn)="enter()" />
+        <div class="cluster apart">
+          <button type="button" class="link" (click)="creating.set(!creating())">
+            {{ (creating() ? 'welcome.haveAccount' : 'welcome.newHere') | transloco }}
+          </button>
+          @if (!creating()) {
+            <a class="link" routerLink="/forgot-password">{{ 'recovery.forgot' | transloco }}</a>
+          }
+        </div>
+      </div>
+      <app-language-picker />
+      <div class="cluster legal">
+        <a class="link small" routerLink="/privacy">{{ 'privacy.title' | transloco }}</a>
+        <a class="link small" routerLink="/imprint">{{ 'imprint.title' | transloco }}</a>
+      </div>
     </app-page>
+  `,
+  styles: `
+    .cluster {
+      gap: 0 24px;
+    }
+    .legal {
+      justify-content: center;
+      border-top: 1px solid var(--line);
+    }
+    .legal a {
+      color: var(--ink-soft);
+      font-weight: 400;
+    }
   `,
 })
 export class WelcomePage {
-  readonly #account = inject(AccountState);
   readonly #nav = inject(NavController);
+  readonly #query = inject(ActivatedRoute).snapshot.queryParamMap;
+  readonly #next = this.#query.get('next');
 
-  protected readonly form = new Form({
-    initial: { email: '', password: '' },
-    schema: signInSchema,
-  });
+  protected readonly reason = REASONS.find((reason) => reason === this.#query.get('reason'));
+  protected readonly creating = signal(this.reason === 'deleted' || !(this.reason ?? this.#next));
 
-  protected async signIn(): Promise<void> {
-    const done = await this.form.submit((body) => this.#account.signIn('/auth/login', body));
-    if (done) await this.#nav.navigateRoot('/requests');
+  protected async enter(): Promise<void> {
+    const inApp = this.#next?.match(/^\/[a-z].*/)?.[0];
+    await this.#nav.navigateRoot(inApp ?? '/requests', { replaceUrl: true });
   }
 }

@@ -1,8 +1,43 @@
 import type { Routes } from '@angular/router';
-import { signedOut } from '../guards.ts';
+import { signedIn, signedOut } from '../guards.ts';
 import { WelcomePage } from './welcome.page.ts';
+
+export const legalRoutes: Routes = [
+  {
+    path: 'privacy',
+    loadComponent: () => import('./privacy.page.ts').then((file) => file.PrivacyPage),
+  },
+  {
+    path: 'imprint',
+    loadComponent: () => import('./imprint.page.ts').then((file) => file.ImprintPage),
+  },
+  {
+    path: 'delete-account',
+    loadComponent: () =>
+      import('../profile/delete-account.page.ts').then((file) => file.DeleteAccountPage),
+  },
+];
 
 /** The screens outside the tabs. Welcome is eager, as it is the first that a new visitor sees. */
 export const welcomeRoutes: Routes = [
   { path: 'welcome', component: WelcomePage, canActivate: [signedOut] },
+  {
+    path: 'setup',
+    canActivate: [signedIn],
+    loadComponent: () => import('./setup.page.ts').then((file) => file.SetupPage),
+  },
+  {
+    path: 'verify-email',
+    loadComponent: () => import('./verify-email.page.ts').then((file) => file.VerifyEmailPage),
+  },
+  {
+    path: 'forgot-password',
+    loadComponent: () =>
+      import('./forgot-password.page.ts').then((file) => file.ForgotPasswordPage),
+  },
+  {
+    path: 'reset-password',
+    loadComponent: () => import('./reset-password.page.ts').then((file) => file.ResetPasswordPage),
+  },
+  ...legalRoutes,
 ];

@@ -1,17 +1,23 @@
-import { inject, Service } from '@angular/core';
-import type { Credentials, Token } from '../../../shared/contracts/auth.contract.ts';
+import { computed, inject, Service } from '@angular/core';
+import type { SignIn, Token } from '../../../shared/contracts/auth.contract.ts';
 import type { Account, ProfileChange } from '../../../shared/contracts/users.contract.ts';
+import { interfaceLanguageFor } from '../../../shared/messages/languages.ts';
 import { dayAt, type Day } from '../../../utils/day.ts';
 import { ApiClient } from '../api/api-client.ts';
 import { ServerData } from '../api/server-data.ts';
+import { Language } from '../language.ts';
 import { Session } from '../session.ts';
 
 @Service()
 export class AccountState {
   readonly #api = inject(ApiClient);
   readonly #session = inject(Session);
+  readonly #language = inject(Language);
+  #languageWasPicked = false;
 
   readonly query = inject(ServerData).query<Account>('/users/me', 'always');
+  /** Where Back leads from a screen that is open to everyone. */
+  readonly home = computed(() => (this.query.value() ? '/profile' : '/welcome'));
 
   /** On screens behind the sign-in guard, which waits for it. */
   current(): Account {
@@ -25,12 +31,28 @@ export class AccountState {
     return dayAt(new Date(), this.current().timeZone);
   }
 
-  async signIn(path: '/auth/signup' | '/auth/login', credentials: Credentials): Promise<void> {
+  async signIn(path: '/auth/signup' | '/auth/login', credentials: SignIn): Promise<void> {
     const { token } = await this.#api.post<Token>(path, credentials);
     await this.#session.start(token);
     const account = await this.#api.get<Account>('/users/me');
     await this.#session.claimForms(account.id);
     this.query.set(account);
+    if (account.language === this.#language.current()) return;
+    if (this.#languageWasPicked) await this.change({ language: this.#language.current() });
+    else await this.#language.choose(interfaceLanguageFor([account.language]));
+  }
+
+  /** Works offline too: the device forgets the token, and the server lets it expire. */
+  async signOut(): Promise<void> {
+    await this.#api.post('/auth/logout').catch(() => undefined);
+    await this.#session.end('signed-out');
+  }
+
+  /** The account keeps the choice for its mails, now or at the next sign-in. */
+  async pickLanguage(language: string): Promise<void> {
+    if (this.query.value()) await this.change({ language });
+    await this.#language.choose(language);
+    this.#languageWasPicked = true;
   }
 
   async change(change: ProfileChange): Promise<void> {

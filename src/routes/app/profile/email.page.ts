@@ -1,0 +1,71 @@
+import { Component, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { AccountState } from '../../../services/app/account/account.state.ts';
+import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
+import { Form } from '../../../services/app/form.ts';
+import { emailChangeSchema } from '../../../shared/contracts/auth.contract.ts';
+import { FormError } from '../components/form-error.ts';
+import { Notice } from '../components/notice.ts';
+import { Page } from '../components/page.ts';
+import { TextField } from '../components/text-field.ts';
+import { TerminalNotice } from '../welcome/terminal-notice.ts';
+import { PasswordField } from './password-field.ts';
+
+@Component({
+  selector: 'app-email-page',
+  imports: [
+    FormError,
+    IonButton,
+    Notice,
+    Page,
+    PasswordField,
+    TerminalNotice,
+    TextField,
+    TranslocoPipe,
+  ],
+  template: `
+    <app-page back="/profile" [heading]="'security.changeEmail' | transloco">
+      <p class="soft">
+        {{ 'security.emailIntro' | transloco: { email: account.current().email } }}
+      </p>
+      <form class="stack" novalidate (submit)="$event.preventDefault(); send()">
+        <app-text-field
+          kind="email"
+          autocomplete="email"
+          [field]="form.fields.email"
+          [label]="'security.newEmail' | transloco"
+        />
+        <app-password-field [field]="form.fields.password" />
+        <app-form-error [message]="form.error()" />
+        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
+          'recovery.send' | transloco
+        }}</ion-button>
+      </form>
+      @if (sentTo(); as email) {
+        <app-notice tone="success" role="status">
+          <p>{{ 'verify.sent' | transloco: { email } }}</p>
+          <app-terminal-notice />
+        </app-notice>
+      }
+    </app-page>
+  `,
+})
+export class EmailPage {
+  readonly #links = inject(MailedLinks);
+
+  protected readonly account = inject(AccountState);
+  protected readonly sentTo = signal('');
+  protected readonly form = new Form({
+    initial: { email: '', password: '' },
+    schema: emailChangeSchema,
+  });
+
+  protected async send(): Promise<void> {
+    const done = await this.form.submit(async (change) => {
+      await this.#links.changeEmail(change);
+      this.sentTo.set(change.email);
+    });
+    if (done) this.form.reset();
+  }
+}

@@ -1,0 +1,56 @@
+import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { SecurityState } from '../../../services/app/account/security.state.ts';
+import { Feedback } from '../../../services/app/feedback.ts';
+import { Form } from '../../../services/app/form.ts';
+import { Language } from '../../../services/app/language.ts';
+import { passwordChangeSchema } from '../../../shared/contracts/auth.contract.ts';
+import { FormError } from '../components/form-error.ts';
+import { Page } from '../components/page.ts';
+import { TextField } from '../components/text-field.ts';
+import { PasswordField } from './password-field.ts';
+
+@Component({
+  selector: 'app-password-page',
+  imports: [FormError, IonButton, Page, PasswordField, RouterLink, TextField, TranslocoPipe],
+  template: `
+    <app-page back="/profile" [heading]="'security.changePassword' | transloco">
+      <p class="soft">{{ 'security.endsOthers' | transloco }}</p>
+      <form class="stack" novalidate (submit)="$event.preventDefault(); save()">
+        <app-password-field [field]="form.fields.password" />
+        <app-text-field
+          kind="password"
+          autocomplete="new-password"
+          [field]="form.fields.newPassword"
+          [label]="'security.newPassword' | transloco"
+          [hint]="'welcome.passwordHint' | transloco"
+        />
+        <app-form-error [message]="form.error()" />
+        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
+          'common.save' | transloco
+        }}</ion-button>
+        <a class="link" routerLink="/forgot-password">{{ 'recovery.forgot' | transloco }}</a>
+      </form>
+    </app-page>
+  `,
+})
+export class PasswordPage {
+  readonly #security = inject(SecurityState);
+  readonly #feedback = inject(Feedback);
+  readonly #language = inject(Language);
+  readonly #nav = inject(NavController);
+
+  protected readonly form = new Form({
+    initial: { password: '', newPassword: '' },
+    schema: passwordChangeSchema,
+  });
+
+  protected async save(): Promise<void> {
+    if (!(await this.form.submit((change) => this.#security.changePassword(change)))) return;
+    void this.#feedback.toast(this.#language.translate('security.passwordChanged'));
+    await this.#nav.navigateBack('/profile');
+  }
+}

@@ -1,0 +1,57 @@
+import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { IonToggle } from '@ionic/angular/ion-toggle';
+import { TranslocoPipe } from '@jsverse/transloco';
+import {
+  atOutline,
+  keyOutline,
+  lockClosedOutline,
+  phonePortraitOutline,
+  trashOutline,
+} from 'ionicons/icons';
+import { AccountState } from '../../../services/app/account/account.state.ts';
+import { Feedback } from '../../../services/app/feedback.ts';
+import { Monogram } from '../components/monogram.ts';
+import { Page } from '../components/page.ts';
+import { LanguagePicker } from '../welcome/language-picker.ts';
+import { VerifyNotice } from '../welcome/verify-notice.ts';
+import { CountryPipe } from './country.pipe.ts';
+import { ExportRows } from './export-rows.ts';
+
+@Component({
+  selector: 'app-profile-page',
+  imports: [
+    CountryPipe,
+    ExportRows,
+    IonButton,
+    IonIcon,
+    IonToggle,
+    LanguagePicker,
+    Monogram,
+    Page,
+    RouterLink,
+    TranslocoPipe,
+    VerifyNotice,
+  ],
+  templateUrl: './profile.page.html',
+})
+export class ProfilePage {
+  readonly #feedback = inject(Feedback);
+
+  protected readonly account = inject(AccountState);
+  protected readonly deleteIcon = trashOutline;
+  protected readonly securityRows = [
+    { path: 'email', icon: atOutline, key: 'security.changeEmail' },
+    { path: 'password', icon: keyOutline, key: 'security.changePassword' },
+    { path: 'two-step', icon: lockClosedOutline, key: 'secondFactor.title' },
+    { path: 'sessions', icon: phonePortraitOutline, key: 'sessions.title' },
+  ];
+
+  protected async switchReminders(toggle: IonToggle): Promise<void> {
+    const remindersOn = Boolean(toggle.checked);
+    await this.#feedback.attempt(() => this.account.change({ remindersOn }));
+    toggle.checked = this.account.current().remindersOn;
+  }
+}

@@ -1,0 +1,55 @@
+import { Component, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { AccountState } from '../../../services/app/account/account.state.ts';
+import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
+import { Form } from '../../../services/app/form.ts';
+import { forgotPasswordSchema } from '../../../shared/contracts/auth.contract.ts';
+import { FormError } from '../components/form-error.ts';
+import { Notice } from '../components/notice.ts';
+import { Page } from '../components/page.ts';
+import { TextField } from '../components/text-field.ts';
+import { TerminalNotice } from './terminal-notice.ts';
+
+@Component({
+  selector: 'app-forgot-password-page',
+  imports: [FormError, IonButton, Notice, Page, TerminalNotice, TextField, TranslocoPipe],
+  template: `
+    <app-page [heading]="'recovery.forgot' | transloco" [back]="account.home()">
+      <p class="soft">{{ 'recovery.intro' | transloco }}</p>
+      <form class="stack" novalidate (submit)="$event.preventDefault(); send()">
+        <app-text-field
+          kind="email"
+          autocomplete="username"
+          [field]="form.fields.email"
+          [label]="'welcome.email' | transloco"
+        />
+        <app-form-error [message]="form.error()" />
+        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
+          'recovery.send' | transloco
+        }}</ion-button>
+      </form>
+      @if (sent()) {
+        <app-notice tone="success" role="status">
+          <p>{{ 'recovery.sent' | transloco }}</p>
+          <app-terminal-notice />
+        </app-notice>
+      }
+    </app-page>
+  `,
+})
+export class ForgotPasswordPage {
+  readonly #links = inject(MailedLinks);
+
+  protected readonly account = inject(AccountState);
+  protected readonly sent = signal(false);
+  protected readonly form = new Form({
+    initial: { email: this.account.query.value()?.email ?? '' },
+    schema: forgotPasswordSchema,
+    keepAs: 'forgot-password',
+  });
+
+  protected async send(): Promise<void> {
+    this.sent.set(await this.form.submit(({ email }) => this.#links.forgotPassword(email)));
+  }
+}

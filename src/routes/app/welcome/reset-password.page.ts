@@ -1,0 +1,51 @@
+import { Component, inject } from '@angular/core';
+import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
+import { Form } from '../../../services/app/form.ts';
+import { passwordResetSchema } from '../../../shared/contracts/auth.contract.ts';
+import { FormError } from '../components/form-error.ts';
+import { Page } from '../components/page.ts';
+import { TextField } from '../components/text-field.ts';
+
+@Component({
+  selector: 'app-reset-password-page',
+  imports: [FormError, IonButton, Page, RouterLink, TextField, TranslocoPipe],
+  template: `
+    <app-page back="/welcome" [heading]="'security.changePassword' | transloco">
+      <p class="soft">{{ 'recovery.endsSessions' | transloco }}</p>
+      <form class="stack" novalidate (submit)="$event.preventDefault(); save()">
+        <app-text-field
+          kind="password"
+          autocomplete="new-password"
+          [field]="form.fields.password"
+          [label]="'security.newPassword' | transloco"
+          [hint]="'welcome.passwordHint' | transloco"
+        />
+        <app-form-error [message]="form.error()" />
+        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
+          'common.save' | transloco
+        }}</ion-button>
+        <a class="link" routerLink="/forgot-password">{{ 'verify.resend' | transloco }}</a>
+      </form>
+    </app-page>
+  `,
+})
+export class ResetPasswordPage {
+  readonly #links = inject(MailedLinks);
+  readonly #nav = inject(NavController);
+  readonly #token = inject(ActivatedRoute).snapshot.queryParamMap.get('token') ?? 'missing';
+
+  protected readonly form = new Form({
+    initial: { password: '' },
+    schema: passwordResetSchema,
+    toBody: ({ password }) => ({ password, token: this.#token }),
+  });
+
+  protected async save(): Promise<void> {
+    const done = await this.form.submit((reset) => this.#links.resetPassword(reset));
+    if (done) await this.#nav.navigateRoot('/welcome?reason=reset', { replaceUrl: true });
+  }
+}

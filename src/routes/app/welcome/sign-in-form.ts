@@ -1,0 +1,81 @@
+import { Component, effect, inject, input, output, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { AccountState } from '../../../services/app/account/account.state.ts';
+import { isApiError } from '../../../services/app/api/api-error.ts';
+import { DeviceStorage } from '../../../services/app/device/storage.ts';
+import { Form } from '../../../services/app/form.ts';
+import { signInSchema } from '../../../shared/contracts/auth.contract.ts';
+import { FormError } from '../components/form-error.ts';
+import { TextField } from '../components/text-field.ts';
+
+const KEPT_EMAIL = 'form:sign-in-email';
+
+@Component({
+  selector: 'app-sign-in-form',
+  imports: [FormError, IonButton, TextField, TranslocoPipe],
+  template: `
+    <form class="stack" novalidate (submit)="$event.preventDefault(); submit()">
+      <app-text-field
+        kind="email"
+        autocomplete="username"
+        [field]="form.fields.email"
+        [label]="'welcome.email' | transloco"
+      />
+      <app-text-field
+        kind="password"
+        [autocomplete]="creating() ? 'new-password' : 'current-password'"
+        [field]="form.fields.password"
+        [label]="'welcome.password' | transloco"
+        [hint]="creating() ? ('welcome.passwordHint' | transloco) : ''"
+      />
+      @if (needsCode() && !creating()) {
+        <app-text-field
+          autocomplete="one-time-code"
+          [field]="form.fields.code"
+          [label]="'secondFactor.code' | transloco"
+          [hint]="'secondFactor.codeHint' | transloco"
+        />
+      }
+      <app-form-error [message]="form.error()" />
+      <ion-button type="submit" [attr.aria-busy]="form.busy()">
+        {{ (creating() ? 'welcome.create' : 'welcome.signIn') | transloco }}
+      </ion-button>
+    </form>
+  `,
+})
+export class SignInForm {
+  readonly #account = inject(AccountState);
+  readonly #storage = inject(DeviceStorage);
+
+  readonly creating = input(false);
+  readonly signedIn = output();
+
+  protected readonly needsCode = signal(false);
+  protected readonly form = new Form({
+    initial: { email: this.#storage.get<string>(KEPT_EMAIL) ?? '', password: '', code: '' },
+    schema: signInSchema,
+    toBody: ({ code, ...credentials }) => ({ ...credentials, code: code || undefined }),
+  });
+
+  constructor() {
+    // The address survives a reload. The password is never stored.
+    effect(() => {
+      const { email } = this.form.model();
+      void (email ? this.#storage.set(KEPT_EMAIL, email) : this.#storage.remove(KEPT_EMAIL));
+    });
+  }
+
+  protected async submit(): Promise<void> {
+    const path = this.creating() ? '/auth/signup' : '/auth/login';
+    const done = await this.form.submit((body) =>
+      this.#account.signIn(path, body).catch((error: unknown) => {
+        if (isApiError(error, 'second_factor_required')) this.needsCode.set(true);
+        throw error;
+      }),
+    );
+    if (!done) return;
+    void this.#storage.remove(KEPT_EMAIL);
+    this.signedIn.emit();
+  }
+}

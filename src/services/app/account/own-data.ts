@@ -1,0 +1,27 @@
+import { inject, Service } from '@angular/core';
+import { ApiClient } from '../api/api-client.ts';
+import { DeviceShare } from '../device/share.ts';
+import { Session } from '../session.ts';
+import { AccountState } from './account.state.ts';
+
+export type ExportFormat = 'json' | 'zip';
+
+const EXPORT_PATHS = { json: '/users/me/export', zip: '/users/me/export.zip' };
+
+@Service()
+export class OwnData {
+  readonly #api = inject(ApiClient);
+  readonly #account = inject(AccountState);
+  readonly #share = inject(DeviceShare);
+  readonly #session = inject(Session);
+
+  async export(format: ExportFormat): Promise<void> {
+    const file = await this.#api.download(EXPORT_PATHS[format]);
+    await this.#share.file(file, `data-rights-${this.#account.today()}.${format}`);
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.#api.delete('/users/me');
+    await this.#session.end('deleted');
+  }
+}
