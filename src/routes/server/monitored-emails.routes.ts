@@ -11,6 +11,9 @@ import {
   newMonitoredEmailSchema,
 } from '../../shared/contracts/leaks.contract.ts';
 import { USER, type Api } from './http/api.ts';
+import { leakChecksRoutes } from './leak-checks.routes.ts';
+import { leakHitsRoutes } from './leak-hits.routes.ts';
+import { leakSettingsRoutes } from './leak-settings.routes.ts';
 
 export function monitoredEmailsRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -54,4 +57,8 @@ export function monitoredEmailsRoutes(api: Api, ctx: Context): void {
       return reply.status(204).send();
     },
   );
+
+  leakChecksRoutes(api, ctx);
+  leakHitsRoutes(api, ctx);
+  leakSettingsRoutes(api, ctx);
 }

@@ -1,0 +1,36 @@
+import type { LeakSettings, LeakSettingsChange } from '../../../shared/contracts/leaks.contract.ts';
+import type { User } from '../account/user.ts';
+import type { Core } from '../core.ts';
+import type { Sql } from '../database/database.ts';
+import { invalidField } from '../failure.ts';
+import { readStoredSettings, storeSettings } from './leak-settings.store.ts';
+
+/** Consent names the recipient, so it lapses when the operator changes the provider. */
+export async function readLeakSettings(core: Core, sql: Sql, user: User): Promise<LeakSettings> {
+  const provider = core.settings.LEAK_PROVIDER;
+  const { consent, recheckAt } = await readStoredSettings(sql, user);
+  const consentAt = consent?.provider === provider ? consent.at : null;
+  return { provider, consentAt, autoRecheck: consentAt !== null && recheckAt !== null };
+}
+
+export function getLeakSettings(core: Core, user: User): Promise<LeakSettings> {
+  return readLeakSettings(core, core.db.sql, user);
+}
+
+export function changeLeakSettings(
+  core: Core,
+  user: User,
+  change: LeakSettingsChange,
+): Promise<LeakSettings> {
+  return core.db.asUser(user.id, async (trx) => {
+    const { provider, consentAt, autoRecheck } = await readLeakSettings(core, trx, user);
+    const now = core.now().toISOString();
+    const consents = change.consent ?? consentAt !== null;
+    if (change.autoRecheck && !consents) throw invalidField('consent', 'leak_consent_needed');
+    await storeSettings(core, trx, user, {
+      consent: consents ? { provider, at: consentAt ?? now } : null,
+      recheckAt: consents && (change.autoRecheck ?? autoRecheck) ? now : null,
+    });
+    return readLeakSettings(core, trx, user);
+  });
+}
