@@ -52,6 +52,20 @@ const environmentSchema = z.object({
   OPERATOR_NAME: text,
   OPERATOR_ADDRESS: text,
   OPERATOR_EMAIL: text,
+  PHONE_APP_ID: z._default(z.string(), 'app.gdprdatarights.phone'),
+  ANDROID_CERT_SHA256: z.optional(
+    z
+      .string()
+      .check(
+        z.regex(
+          /^(([\da-f]{2}:){31}[\da-f]{2}([\s,]+|$))+$/i,
+          'must be SHA-256 fingerprints, such as 14:6D:…:E5',
+        ),
+      ),
+  ),
+  APPLE_TEAM_ID: z.optional(
+    z.string().check(z.regex(/^[A-Z\d]{10}$/, 'must be ten capital letters or digits')),
+  ),
 });
 
 export type Settings = z.infer<typeof environmentSchema> & {

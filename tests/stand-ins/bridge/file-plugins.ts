@@ -80,6 +80,7 @@ export function filePlugins(phone) {
         const file = files.get(uriOf(options));
         file.bytes = Buffer.concat([file.bytes, Buffer.from(options.data, 'base64')]);
       },
+      deleteFile: ({ path }) => void files.delete(path),
       rmdir(options) {
         const inside = [...files.keys()].filter((uri) => uri.startsWith(uriOf(options)));
         if (inside.length === 0) throw new Rejection('File does not exist', 'OS-PLUG-FILE-0008');

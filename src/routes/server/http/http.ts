@@ -45,6 +45,7 @@ export async function buildHttp(ctx: Context): Promise<Api> {
   http.setErrorHandler(sendError);
   await protectOrigin(http, ctx.settings);
   await http.register((api: Api) => serveApi(api, ctx), { prefix: '/api' });
+  vouchForPhoneApps(http, ctx.settings);
   await serveWebApp(http);
   return http;
 }

@@ -2,10 +2,21 @@ import { inject, Service } from '@angular/core';
 import { Camera, CameraResultType, CameraSource } from '@capacitor/camera';
 import { DeviceFailure } from './device-failure.ts';
 import { DeviceFilePicker } from './file-picker.ts';
-import { readPhoto } from './read-file.ts';
+import { readPhoto, takeOverPhoto, type CameraFile } from './read-file.ts';
 import { RestoredPhoto } from './restored-photo.ts';
 
 const QUALITY = 85;
+
+/* eslint-disable @typescript-eslint/no-deprecated -- in 8.2.5 only `getPhoto` survives Android closing the app: `takePhoto` keeps its state in memory */
+function openCamera(): Promise<CameraFile> {
+  return Camera.getPhoto({
+    source: CameraSource.Camera,
+    resultType: CameraResultType.Uri,
+    quality: QUALITY,
+    webUseInput: true,
+  });
+}
+/* eslint-enable @typescript-eslint/no-deprecated */
 
 @Service()
 export class DeviceCamera {
@@ -16,14 +27,7 @@ export class DeviceCamera {
   /** Empty on cancel. `purpose` names the asker to `RestoredPhoto`, should Android close the app. */
   async takePhoto(purpose = ''): Promise<File[]> {
     const taken = await this.#failure.guard('camera', async () => {
-      // eslint-disable-next-line @typescript-eslint/no-deprecated -- in 8.2.5 only this call survives Android closing the app; `takePhoto` keeps its state in memory
-      const photo = Camera.getPhoto({
-        source: CameraSource.Camera,
-        resultType: CameraResultType.Uri,
-        quality: QUALITY,
-        webUseInput: true,
-      });
-      return [await readPhoto(await this.#restored.whileAway(purpose, photo))];
+      return [await takeOverPhoto(await this.#restored.whileAway(purpose, openCamera()))];
     });
     return taken ?? [];
   }

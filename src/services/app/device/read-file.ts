@@ -8,3 +8,18 @@ export async function readFile(webPath: string | undefined, name: string): Promi
 export function readPhoto({ webPath }: { webPath?: string }): Promise<File> {
   return readFile(webPath, `photo${/\.\w{3,4}$/.exec(webPath ?? '')?.[0] ?? '.jpg'}`);
 }
+
+export interface CameraFile {
+  path?: string;
+  webPath?: string;
+}
+
+/** Reads a new photo and removes the camera's file, which may show an ID and holds the place. */
+export async function takeOverPhoto(photo: CameraFile): Promise<File> {
+  const file = await readPhoto(photo);
+  if (PHONE_BUILD) {
+    const { removeFile } = await import('./native/filesystem.ts');
+    if (photo.path) await removeFile(photo.path);
+  }
+  return file;
+}

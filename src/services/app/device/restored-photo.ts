@@ -1,6 +1,6 @@
 import { inject, Service, signal } from '@angular/core';
 import { Router } from '@angular/router';
-import { readPhoto } from './read-file.ts';
+import { takeOverPhoto, type CameraFile } from './read-file.ts';
 import { DeviceStorage } from './storage.ts';
 
 interface Asker {
@@ -29,11 +29,11 @@ export class RestoredPhoto {
   }
 
   /** Returns to the screen that opened the camera, with or without a photo. */
-  async restore(photo: { webPath?: string } | undefined): Promise<void> {
+  async restore(photo: CameraFile | undefined): Promise<void> {
     const asker = this.#storage.get<Asker>('session:camera');
     if (!asker) return;
     await this.#storage.remove('session:camera');
     await this.#router.navigateByUrl(asker.url);
-    if (photo) this.#waiting.set({ purpose: asker.purpose, file: await readPhoto(photo) });
+    if (photo) this.#waiting.set({ purpose: asker.purpose, file: await takeOverPhoto(photo) });
   }
 }

@@ -2,6 +2,7 @@ import { inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { App } from '@capacitor/app';
 import { apiOrigin } from '../api-origin.ts';
+import type { CameraFile } from '../read-file.ts';
 import { RestoredPhoto } from '../restored-photo.ts';
 
 /** Both systems hold the link that started the app until this listens, and give it once. */
@@ -16,6 +17,6 @@ export function openMailedLinks(): void {
 export function receiveRestoredPhotos(): void {
   const restored = inject(RestoredPhoto);
   void App.addListener('appRestoredResult', ({ pluginId, success, data }) => {
-    if (pluginId === 'Camera') void restored.restore(success ? data : undefined);
+    if (pluginId === 'Camera') void restored.restore(success ? (data as CameraFile) : undefined);
   });
 }

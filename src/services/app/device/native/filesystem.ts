@@ -33,3 +33,7 @@ export async function removeOutgoing(folder = ''): Promise<void> {
   const path = `${OUTGOING}/${folder}`;
   await Filesystem.rmdir({ directory, path, recursive: true }).catch(() => undefined);
 }
+
+export async function removeFile(path: string): Promise<void> {
+  await Filesystem.deleteFile({ path }).catch(() => undefined);
+}
