@@ -34,3 +34,7 @@ const dayFormat = memoize((language: string) =>
 export function formatDay(language: string, day: Day, style: 'long' | 'medium' = 'long'): string {
   return dayFormat(language)(style).format(new Date(day));
 }
+
+export function nameOf(language: string, type: 'language' | 'region', code: string): string {
+  return new Intl.DisplayNames(localeOf(language), { type }).of(code) ?? code;
+}

@@ -82,6 +82,12 @@ export class Form<Model extends object, Body> {
     return true;
   }
 
+  /** For starting values that had to be loaded first. What was kept on the device wins. */
+  prefill(model: Model): void {
+    this.#saved = model;
+    this.model.set({ ...model, ...(this.#key && this.#storage.get<Model>(this.#key)) });
+  }
+
   /** Starts afresh, and forgets what was kept. */
   reset(model: Model = this.#options.initial): void {
     this.#saved = model;
@@ -118,15 +124,15 @@ export class Form<Model extends object, Body> {
     );
   }
 
-  /** A problem inside a field, such as `identifiers.2`, shows at that field. */
+  /** A problem inside a list, such as `identifiers.2`, shows at the list. */
   #errorAt(path: string, message: string): FieldError {
-    const fields = this.fields as unknown as Record<string, FieldTree<unknown> | undefined>;
-    const [name = ''] = path.split('.');
-    return {
-      kind: 'contract',
-      message,
-      fieldTree: name in this.model() ? fields[name] : undefined,
-    };
+    let field = this.fields as FieldTree<unknown>;
+    for (const name of path.split('.')) {
+      const value = field().value();
+      if (!(value instanceof Object) || Array.isArray(value) || !(name in value)) break;
+      field = Reflect.get(field, name) as FieldTree<unknown>;
+    }
+    return { kind: 'contract', message, fieldTree: field === this.fields ? undefined : field };
   }
 
   #focusFirstError(): void {

@@ -68,6 +68,11 @@ export class ApiClient {
     return this.#call(path, { method: 'GET', responseType: 'blob', timeoutMs });
   }
 
+  /** A file that the server makes from `body`, without storing anything. */
+  render(path: string, body: unknown): Promise<Blob> {
+    return this.#call(path, { method: 'POST', body, responseType: 'blob' });
+  }
+
   /** `attempt` names this upload, so that trying it again cannot store the file twice. */
   upload<Result>(
     path: string,

@@ -1,0 +1,38 @@
+import { Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { LetterSender, type Outgoing } from '../../../services/app/letters/letter-sender.ts';
+import { FormError } from './form-error.ts';
+
+/** The best way to send is the main button. Once it was taken, "Mark as sent" is. */
+@Component({
+  selector: 'app-send-footer',
+  imports: [FormError, IonButton, TranslocoPipe],
+  host: { class: 'stack tight' },
+  template: `
+    <app-form-error [message]="error()" />
+    @if (offered(); as channel) {
+      <ion-button (click)="sender.handOver(outgoing(), channel)">{{
+        'send.way.' + channel | transloco
+      }}</ion-button>
+    }
+    <ion-button
+      [fill]="offered() ? 'outline' : 'solid'"
+      [attr.aria-busy]="busy()"
+      (click)="marked.emit()"
+    >
+      {{ 'send.mark' | transloco }}
+    </ion-button>
+  `,
+})
+export class SendFooter {
+  readonly outgoing = input.required<Outgoing>();
+  readonly busy = input.required<boolean>();
+  readonly error = input.required<string>();
+  readonly marked = output();
+
+  protected readonly sender = inject(LetterSender);
+  protected readonly offered = computed(() =>
+    this.sender.lastHandOver(this.outgoing()) ? undefined : this.outgoing().channels[0],
+  );
+}

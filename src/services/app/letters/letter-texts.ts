@@ -1,0 +1,34 @@
+import { computed, inject, resource, type Signal } from '@angular/core';
+import { LETTER_LANGUAGES, type LetterTexts } from '../../../shared/letters/letter-texts.ts';
+import { nameOf } from '../../../utils/format.ts';
+import { flattenMessages, type MessageTree } from '../../../utils/messages.ts';
+import { fetchAsset } from '../fetch-asset.ts';
+import { Language } from '../language.ts';
+
+const loaded = new Map<string, LetterTexts>();
+
+/** The texts of requests and follow-ups in one language. */
+export async function loadLetterTexts(language: string): Promise<LetterTexts> {
+  const texts = loaded.get(language) ?? {
+    language,
+    messages: flattenMessages([await fetchAsset<MessageTree>(`letters/${language}/requests.json`)]),
+  };
+  loaded.set(language, texts);
+  return texts;
+}
+
+/** Follows a language. Undefined while its texts load, or where they cannot be loaded. */
+export function letterTextsIn(language: () => string | undefined): Signal<LetterTexts | undefined> {
+  const texts = resource({ params: language, loader: ({ params }) => loadLetterTexts(params) });
+  return computed(() => (texts.hasValue() ? texts.value() : loaded.get(language() ?? '')));
+}
+
+/** Every language of the letters, named and sorted in the interface's language. */
+export function letterLanguageOptions(): Signal<{ value: string; label: string }[]> {
+  const { current } = inject(Language);
+  return computed(() =>
+    LETTER_LANGUAGES.map((value) => ({ value, label: nameOf(current(), 'language', value) })).sort(
+      (a, b) => a.label.localeCompare(b.label, current()),
+    ),
+  );
+}
