@@ -5,7 +5,7 @@ function androidLinks(packageName: string, fingerprints: string): object {
   const target = {
     namespace: 'android_app',
     package_name: packageName,
-    sha256_cert_fingerprints: fingerprints.toUpperCase().split(/[\s,]+/),
+    sha256_cert_fingerprints: fingerprints.toUpperCase().match(/[^\s,]+/g),
   };
   return [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
 }

@@ -5,6 +5,7 @@ import { MINUTE } from '../../../utils/instant.ts';
 import { RESOURCES } from '../resources.ts';
 import { guardAccess } from './access.ts';
 import type { Api } from './api.ts';
+import { vouchForPhoneApps } from './app-links.ts';
 import { languageOf, sendError } from './errors.ts';
 import { validateInput } from './input.ts';
 import { describeApi } from './openapi.ts';
