@@ -87,7 +87,11 @@ export function readCsv<Name extends string>(
   };
 }
 
-/** A cell that a spreadsheet would run as a formula gets a leading apostrophe. */
+/** Also after a semicolon, where spreadsheets in most of Europe start a new cell. */
+const FORMULA_START = /(?<=^|[;\n])(?=[\s"]*[=+\-@＝＋－＠]|[\t\r])/g;
+
+/** Text that a spreadsheet would run as a formula gets a leading apostrophe. */
 export function writeCsv(rows: string[][]): string {
-  return `\uFEFF${Papa.unparse(rows, { escapeFormulae: /^\s*[=+\-@＝＋－＠]|^[\t\r]/ })}\r\n`;
+  const safe = rows.map((cells) => cells.map((cell) => cell.replace(FORMULA_START, "'")));
+  return `\uFEFF${Papa.unparse(safe)}\r\n`;
 }

@@ -32,9 +32,7 @@
   <app-notice tone="neutral">{{ 'errors.not_found' | transloco }}</app-notice>
   } @if (shown && joining) {
   <div footer class="stack tight">
-    <app-form-error
-      [message]="ruledOut() === joining.model() ? ('errors.not_eligible' | transloco) : joining.error()"
-    />
+    <app-form-error [message]="errorOf(joining)" />
     <ion-button [attr.aria-busy]="joining.busy()" (click)="join(shown, joining)">
       {{ 'claims.join' | transloco }}
     </ion-button>

@@ -18,6 +18,7 @@ import {
   createJoinForm,
   type JoinForm,
 } from '../../../services/app/claims/join-form.ts';
+import { Language } from '../../../services/app/language.ts';
 import type { Claim } from '../../../shared/contracts/claims.contract.ts';
 import { answersQualify, isOpen } from '../../../shared/rules/claim-eligibility.ts';
 import { currentParticipation } from '../../../shared/rules/participation-steps.ts';
@@ -47,6 +48,7 @@ import { ParticipationCard } from './participation-card.ts';
 export class ClaimDetailPage {
   readonly #account = inject(AccountState);
   readonly #state = inject(ClaimsState);
+  readonly #language = inject(Language);
   readonly #injector = inject(Injector);
   readonly #host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   readonly #id = inject(ActivatedRoute).snapshot.paramMap.get('id') ?? '';
@@ -77,14 +79,26 @@ export class ClaimDetailPage {
       claim && untracked(() => runInInjectionContext(this.#injector, () => createJoinForm(claim)))
     );
   });
-  protected readonly ruledOut = signal<unknown>(undefined);
+  /** The answers that did not qualify. Changing one takes the message away. */
+  readonly #ruledOut = signal<unknown>(undefined);
+  /** The version of the claim that the user last tried to join. */
+  readonly #tried = signal<string | undefined>(undefined);
+
+  protected errorOf(form: JoinForm): string {
+    if (this.#ruledOut() === form.model()) return this.#language.describe({ code: 'not_eligible' });
+    const isOvertaken = this.#tried() !== undefined && this.#tried() !== this.claim()?.version;
+    return isOvertaken ? this.#language.describe({ code: 'claim_changed' }) : form.error();
+  }
 
   protected async join(claim: Claim, form: JoinForm): Promise<void> {
-    await form.submit(async (model) => {
-      const answers = answersIn(claim, model);
-      if (!answersQualify(claim.questions, answers)) return this.ruledOut.set(form.model());
-      await this.#state.join({ claimId: claim.id, version: claim.version, answers, consent: true });
-      void this.#host.querySelector('ion-content')?.scrollToTop();
-    });
+    this.#tried.set(claim.version);
+    const model = form.check();
+    if (!model) return;
+    const answers = answersIn(claim, model);
+    if (!answersQualify(claim.questions, answers)) return this.#ruledOut.set(form.model());
+    const body = { claimId: claim.id, version: claim.version, answers, consent: true } as const;
+    if (await form.submit(() => this.#state.join(body))) {
+      await this.#host.querySelector('ion-content')?.scrollToTop();
+    }
   }
 }
