@@ -20,7 +20,7 @@ function lines(min: number, max: number): z.ZodMiniArray<z.ZodMiniString<string>
 const demand = {
   type: z.enum(REQUEST_TYPES),
   /** `erase_partial`: keys of `DATA_CATEGORIES`, or the user's own words. */
-  categories: z.optional(lines(0, 20)),
+  categories: z.nullish(lines(0, 20)),
   /** `rectify`: what is wrong, and what is right. */
   correction: z.nullish(paragraphs(0, MAX_NOTE)),
   /** `restrict`: why. */
@@ -35,18 +35,18 @@ const addressee = {
   companyId: idSchema,
   identifiers: lines(1, MAX_IDENTIFIERS),
   brand: z.nullish(line(0, 200)),
-  language: z.optional(languageSchema),
+  language: z.nullish(languageSchema),
   /** `access`: also asks what this leak exposed. */
   leak: z.nullish(z.object({ name: line(1, 200) })),
   /** Another address than the company's own, as after a bounce. */
-  contact: z.optional(
+  contact: z.nullish(
     z.partial(z.object({ email: emailSchema, formUrl: webUrlSchema, address: paragraphs(5, 300) })),
   ),
 };
 
 interface Demand {
   type: RequestType;
-  categories?: string[];
+  categories?: string[] | null;
   correction?: string | null;
   ground?: string | null;
 }

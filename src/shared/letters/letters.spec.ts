@@ -145,7 +145,9 @@ describe('the texts', () => {
     const used = new Set();
     const get = (messages, key) => used.add(key) && messages[key];
     everyRequestLetter({ language: 'en', messages: new Proxy(english.messages, { get }) });
-    expect([...used].sort()).toEqual(Object.keys(flattenMessages([file])).sort());
+    // The composer uses the labels of identifiers.
+    const { identifier: _, ...ofLetters } = file;
+    expect([...used].sort()).toEqual(Object.keys(flattenMessages([ofLetters])).sort());
   });
 
   it('give no letter at all where one is missing', () => {

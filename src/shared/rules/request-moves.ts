@@ -63,7 +63,7 @@ const UNDER_WAY: Moves = {
   close: 'closed',
 };
 
-/** A late extension and a checklist with nothing missing are recorded, but move nothing. */
+/** Two moves depend on their content: a late extension stays, and a passed checklist is answered. */
 const MOVES: Record<RequestStatus, Moves> = {
   draft: { edit: 'stay', delete: 'stay', send: 'sent' },
   sent: { ...UNDER_WAY, extension: 'extended', bounced: 'draft', overdue: 'overdue' },

@@ -65,11 +65,10 @@ function changeBy(before: RequestProgress, event: RequestEvent): Partial<Request
       return { sentAt: event.day, receivedAt: event.receivedAt, channel: event.channel };
     case 'reply':
       return afterReply(before, event);
-    case 'checklist':
-      return {
-        missing: event.missing,
-        ...(event.missing.length === 0 && { status: before.status }),
-      };
+    case 'checklist': {
+      const complete = event.missing.length === 0 && before.status !== 'escalated';
+      return { missing: event.missing, ...(complete && { status: 'answered' }) };
+    }
     case 'identity':
       return { pausedDays: before.pausedDays + event.pausedDays, identityAskedAt: null };
     case 'follow_up':
