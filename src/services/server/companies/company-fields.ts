@@ -64,8 +64,9 @@ const packSchema = z.strictObject({
   country: z.optional(worldCountrySchema),
 });
 
-/** An entry of the catalogue, as the starter list, the directory and the operator give it. */
-export const companyFieldsSchema = z.strictObject({
+export const packsSchema = listOf(packSchema, 100);
+
+const fieldsSchema = z.strictObject({
   slug: blankOr(slugSchema),
   name: line(2, 200).check(z.regex(/[\p{L}\p{N}]/u, failsAs('invalid_value'))),
   displayName: blankOr(line(1, 200)),
@@ -83,14 +84,25 @@ export const companyFieldsSchema = z.strictObject({
   identifiers: listOf(identifierSchema, 10),
   quality: blankOr(z.enum(COMPANY_QUALITIES)),
   sources: listOf(webUrlSchema, 50),
-  packs: listOf(packSchema, 100),
+  packs: packsSchema,
   popularity: z.optional(z.int().check(z.gte(0), z.lte(100))),
   /** The slug of the company that took over from this retired one. */
   replacedBy: blankOr(slugSchema),
   /** The spec's record has it. A company of the catalogue is never custom. */
   custom: z.optional(z.literal(false)),
 });
-export type CompanyFields = z.infer<typeof companyFieldsSchema>;
+export type CompanyFields = z.infer<typeof fieldsSchema>;
+
+/** A name alone is a spreadsheet's total or note. With a slug it may change a known company. */
+function isMoreThanAName(fields: CompanyFields): boolean {
+  const { slug, privacyEmail, formUrl, address, website, domain, domains } = fields;
+  return [slug, privacyEmail, formUrl, address, website, domain, domains?.[0]].some(Boolean);
+}
+
+/** An entry of the catalogue, as the starter list, the directory and the operator give it. */
+export const companyFieldsSchema = fieldsSchema.check(
+  z.refine(isMoreThanAName, { ...failsAs('contact_needed'), path: ['privacyEmail'] }),
+);
 
 export function slugOf({ slug, name }: CompanyFields): string {
   return slug ?? wordsOf(name).join('-').slice(0, MAX_SLUG_LENGTH);

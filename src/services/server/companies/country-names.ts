@@ -1,5 +1,4 @@
 import { COUNTRIES } from '../../../shared/rules/countries.ts';
-import { memoize } from '../../../utils/memoize.ts';
 import { termOf, wordsOf } from '../../../utils/words.ts';
 
 /** Usual in addresses, but not the names that `Intl` has. */
@@ -31,7 +30,9 @@ export function isCountryCode(code: string): boolean {
 const keyOf = (name: string): string =>
   termOf(wordsOf(name.replace(/^\s*(the|republic of) /i, '')));
 
-const codesByName = memoize((_once: null) => {
+let codesByName: Map<string, string> | undefined;
+
+function readCountryNames(): Map<string, string> {
   const codes = LETTERS.flatMap((first) => LETTERS.map((second) => first + second));
   const world = codes.filter(isCountryCode);
   const languages = COUNTRIES.map((code) => new Intl.Locale(`und-${code}`).maximize().language);
@@ -43,11 +44,12 @@ const codesByName = memoize((_once: null) => {
     list.map((name) => [keyOf(name), code] as const),
   );
   return new Map([...names, ...others]);
-});
+}
 
 /** The ISO code of a country named in any main language of the EEA. */
 export function countryNamed(name: string): string | undefined {
-  return codesByName(null).get(keyOf(name));
+  codesByName ??= readCountryNames();
+  return codesByName.get(keyOf(name));
 }
 
 export function countryOfAddress(address: string): string | undefined {

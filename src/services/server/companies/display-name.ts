@@ -12,7 +12,9 @@ function withoutLegalForm(name: string): string {
  */
 export function guessDisplayName(slug: string, name: string, brands: string[]): string {
   const plain = withoutLegalForm(name);
-  const parts = runsOf(plain.split(' '), 3).map(({ items }) => items.join(' '));
+  const parts = runsOf(plain.split(' '), 3).map(({ items }) =>
+    items.join(' ').replace(/^\((.*)\)$/, '$1'),
+  );
   const candidates = [plain, ...brands.map(withoutLegalForm), ...parts];
   const terms = candidates.map(nameTerm);
   const spellings = [slug, slug.replace(/-([a-z]{2}|com|net|org)$/, '')].map(nameTerm);

@@ -17,9 +17,9 @@ const MAX_PACK_SIZE = 30;
 const HOLD_DATA_ON_ANYONE: PackKind[] = ['credit-agencies', 'address-brokers'];
 
 function likeliestFirst(listings: Listing[], country: Country | null): Company[] {
-  return listings
-    .toSorted((a, b) => likelihood(b, country) - likelihood(a, country))
-    .map(({ company }) => company);
+  const weight = (listing: Listing): number =>
+    listing.popularity + 3 * likelihood(listing, country);
+  return listings.toSorted((a, b) => weight(b) - weight(a)).map(({ company }) => company);
 }
 
 /** The companies on offer at one revision. What depends on a country is worked out once. */

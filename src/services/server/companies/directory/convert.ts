@@ -10,6 +10,8 @@ const HOST = /(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}/u;
 /** `Tinder (tinder.com)`, `Number26 (formerly)`. */
 const REMARK = /\s*\((?:\S+\.\S+|ehem\.?|ehemals|formerly|retired)\)/giu;
 
+const AROUND_HOST = /^(https?:\/\/)?(www\.)?|\/$/g;
+
 /** The sites that a brand's entry names: all of it, or in brackets. `Booking.basic` is none. */
 function domainsIn(entry: string): string[] {
   return entry
@@ -36,8 +38,12 @@ function identifiersOf(record: CompanyRecord): NeededIdentifier[] {
 
 /** A record in the catalogue's fields. Null clears what an earlier import had. */
 export function fieldsOfRecord(record: CompanyRecord): object {
-  const { slug, name, runs, web, sources, 'relevant-countries': countries } = record;
-  const brands = runs.flatMap((entry) => entry.replace(REMARK, '').trim() || []);
+  const { slug, name, runs, sources, 'relevant-countries': countries } = record;
+  // No letter goes to the website, so a slip there does not cost the whole record.
+  const web = record.web && registrableDomain(record.web) ? record.web : null;
+  const brands = runs.flatMap(
+    (entry) => entry.replace(REMARK, '').replace(AROUND_HOST, '').trim() || [],
+  );
   const domains = [...(web ? [] : mailDomain(record)), ...runs.flatMap(domainsIn)];
   const isTracker = record['custom-access-template'] === 'access-tracking';
   return {
@@ -45,8 +51,9 @@ export function fieldsOfRecord(record: CompanyRecord): object {
     name,
     brands: [...new Set(brands)],
     domains: [...new Set(domains)],
-    website: web ?? null,
-    privacyEmail: record.email ?? null,
+    website: web,
+    // Copied from a web page, an address may carry soft hyphens.
+    privacyEmail: record.email?.replace(/\p{Cf}/gu, '') ?? null,
     formUrl: record.webform ?? null,
     address: record.address ?? null,
     countries: countries.includes('all') ? [] : countries,

@@ -5,7 +5,7 @@ import { Failure } from '../../failure.ts';
 import { validated } from '../../operator/catalogue-entries.ts';
 import { decodeText, parseJson } from '../../operator/import-file.ts';
 import { describeProblem } from '../../texts.ts';
-import { companyFieldsSchema, slugOf, type CompanyFields } from '../company-fields.ts';
+import { companyFieldsSchema, packsSchema, slugOf, type CompanyFields } from '../company-fields.ts';
 import type { ArchiveFile } from './archive.ts';
 import { fieldsOfRecord } from './convert.ts';
 import { companyRecordSchema, obsoleteRecordSchema, packRecordsSchema } from './records.ts';
@@ -47,7 +47,7 @@ function addPacks({ companies, obsolete }: Directory, json: unknown, fileName: s
   const where = fileName === 'all' ? {} : { country: fileName };
   for (const { slug, companies: members } of validated(packRecordsSchema, json)) {
     if (!PACK_KINDS.some((kind) => kind === slug)) continue;
-    const packs = validated(companyFieldsSchema.shape.packs, [{ kind: slug, ...where }]) ?? [];
+    const packs = validated(packsSchema, [{ kind: slug, ...where }]) ?? [];
     for (const member of members) {
       companies.get(obsolete.get(member)?.replacedBy ?? member)?.packs?.push(...packs);
     }

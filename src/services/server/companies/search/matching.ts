@@ -10,7 +10,11 @@ export const SAME_NAME = 115;
 const EXACT: Scores = { whole: SAME_NAME, start: 80, inside: 58 };
 const PREFIX: Scores = { whole: 60, start: 60, inside: 36 };
 const TYPO: Scores = { whole: 64, start: 48, inside: 30 };
+/** A shorter word is one slip away from a part of too many names. */
+const SHORT = 6;
 const PER_TYPO = 12;
+/** For a brand that is also a company's own name: GitHub comes before its parent. */
+const OUTRANKED = 25;
 /** Divided by how much of the name was typed, so that the shorter of two names comes first. */
 const COVERAGE = 10;
 
@@ -25,12 +29,14 @@ function collect(
   scores: Scores,
   adjust: (name: Name) => number = () => 0,
 ): void {
+  const isOwnName = postings?.whole?.some(({ isOwn }) => isOwn);
   for (const place in postings) {
     const base = scores[place as Place];
     if (base === undefined) continue;
     for (const name of postings[place as Place] ?? []) {
       const coverage = COVERAGE * Math.min(1, term.length / name.length);
-      keepBest(matches, name.listing, base + coverage - name.remoteness + adjust(name), name.shown);
+      const penalty = name.remoteness + (isOwnName && !name.isOwn ? OUTRANKED : 0);
+      keepBest(matches, name.listing, base + coverage - penalty + adjust(name), name.shown);
     }
   }
 }
@@ -74,7 +80,9 @@ export function matchTerm(
     const scores = only(PREFIX);
     for (const postings of index.atPrefix(term).values()) collect(matches, term, postings, scores);
   }
-  if (typos && !exact?.whole) collectTypos(matches, index, term, only(TYPO));
+  if (typos && !exact?.whole) {
+    collectTypos(matches, index, term, only(term.length < SHORT ? { whole: TYPO.whole } : TYPO));
+  }
   return matches;
 }
 

@@ -3,6 +3,7 @@ import type { Listing } from './listing.ts';
 import { nameWords, runsOf, termOf } from '../../../../utils/words.ts';
 
 const MAX_JOINED_WORDS = 3;
+const LEGAL_NAME = 2;
 
 /** How much of a name a term covers. */
 export type Place = 'whole' | 'start' | 'inside';
@@ -14,6 +15,8 @@ export interface Name {
   shown: string;
   /** 0 for the company's own name, more for a lesser one. */
   remoteness: number;
+  /** The display name or the legal name. */
+  isOwn: boolean;
   length: number;
 }
 
@@ -34,7 +37,7 @@ function namingsOf({ company }: Listing): Naming[] {
   const { displayName, name, brands, domain, slug } = company;
   return [
     [displayName, displayName, 0],
-    [name, displayName, 2],
+    [name, displayName, LEGAL_NAME],
     ...brands.map((brand): Naming => [brand, brand, 5]),
     // People leave the ending off a name such as Pyszne.pl.
     ...[displayName, ...brands]
@@ -52,7 +55,13 @@ export function indexNames(index: NameIndex, listing: Listing): void {
     const whole = termOf(words);
     if (seen.has(whole)) continue;
     seen.add(whole);
-    const name = { listing, shown, remoteness, length: whole.length };
+    const name = {
+      listing,
+      shown,
+      remoteness,
+      isOwn: remoteness <= LEGAL_NAME,
+      length: whole.length,
+    };
     for (const { start, items } of runsOf(words, MAX_JOINED_WORDS)) {
       const place = start > 0 ? 'inside' : items.length < words.length ? 'start' : 'whole';
       (index.fetch(termOf(items), () => ({}))[place] ??= []).push(name);

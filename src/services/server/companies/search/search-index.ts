@@ -11,13 +11,15 @@ import {
   type Matches,
 } from './matching.ts';
 import { createNameIndex, indexNames, labelOf } from './name-index.ts';
-import { indexSites, type SiteIndex } from './site-index.ts';
+import { hostOf, indexSites, type SiteIndex } from './site-index.ts';
 import { isLegalForm, nameTerm, nameWords, termOf, wordsOf } from '../../../../utils/words.ts';
 
 export const MAX_RESULTS = 20;
 const MAX_WORDS = 16;
 const MAX_TERM_LENGTH = 200;
+const SAME_LEGAL_NAME = SAME_NAME + 35;
 const SAME_SITE = SAME_NAME + 40;
+const SAME_HOST = SAME_SITE + 40;
 /** A country that the query names counts for more than a closer spelling. */
 const NAMED_COUNTRY = 25;
 
@@ -29,10 +31,14 @@ export interface Hit {
 export class SearchIndex {
   readonly sites: SiteIndex = new Map();
   readonly #names = createNameIndex();
+  /** With the legal form, which tells Deutsche Telekom AG from the brand of that name. */
+  readonly #legalNames = new Map<string, Listing[]>();
 
   add(listing: Listing): void {
     indexNames(this.#names, listing);
     indexSites(this.sites, listing);
+    const legalName = termOf(wordsOf(listing.company.name));
+    this.#legalNames.set(legalName, [...(this.#legalNames.get(legalName) ?? []), listing]);
   }
 
   search(query: string, country: string | null): Hit[] {
@@ -59,17 +65,24 @@ export class SearchIndex {
     const domain = registrableDomain(address);
     if (!domain) return this.#asName(query);
     // `Booking.com` is a site and a name. An address with a mailbox or a path is only a site.
-    return [this.#asSite(domain), ...(/[@/?]/.test(query) ? [] : this.#asName(query, false))];
+    return [
+      this.#asSite(domain, address),
+      ...(/[@/?]/.test(query) ? [] : this.#asName(query, false)),
+    ];
   }
 
-  #asSite(domain: string): Matches {
+  #asSite(domain: string, address: string): Matches {
     const owners = this.sites.get(domain);
     if (!owners) {
       const sameLabel = this.#wholeName(nameTerm(labelOf(domain)), true);
       return favour(sameLabel, domain.slice(domain.lastIndexOf('.') + 1).toUpperCase());
     }
     return new Map(
-      owners.map(({ listing, shown, claim }) => [listing, { score: SAME_SITE + claim, shown }]),
+      owners.map(({ listing, shown, claim }) => {
+        const host = hostOf(listing.company);
+        const isOwnHost = host.endsWith(`.${domain}`) && address.toLowerCase().startsWith(host);
+        return [listing, { score: (isOwnHost ? SAME_HOST : SAME_SITE) + claim, shown }];
+      }),
     );
   }
 
@@ -83,9 +96,15 @@ export class SearchIndex {
       const places = prefix ? (['whole', 'start'] as const) : (['whole'] as const);
       return [matchTerm(this.#names, term, { places: [...places], prefix, typos: false })];
     }
-    // A word that looks like a legal form may be the next one, half typed: `deutsche sp`.
-    const terms = new Set([term, termOf(wordsOf(query))]);
-    const readings = [...terms].map((each) => matchTerm(this.#names, each, { typos: loosely }));
+    // What looks like a legal form ends the name, or is its next word half typed: `deutsche sp`.
+    const literal = termOf(wordsOf(query));
+    const readings = [matchTerm(this.#names, literal, { typos: loosely })];
+    if (literal !== term) {
+      readings.push(
+        this.#legalName(literal),
+        matchTerm(this.#names, term, { prefix: false, typos: loosely }),
+      );
+    }
     if (words.length === 1 || !loosely) return readings;
     readings.push(matchEveryWord(this.#names, words), this.#withCountry(words));
     return readings.some(({ size }) => size > 0) ? readings : [matchAmongWords(this.#names, words)];
@@ -99,6 +118,13 @@ export class SearchIndex {
     const named = this.#wholeName(termOf(words.slice(0, -1)), false);
     for (const match of named.values()) match.score -= 2 * NAMED_COUNTRY;
     return favour(named, country);
+  }
+
+  #legalName(term: string): Matches {
+    const listings = this.#legalNames.get(term) ?? [];
+    return new Map(
+      listings.map((each) => [each, { score: SAME_LEGAL_NAME, shown: each.company.displayName }]),
+    );
   }
 
   #wholeName(term: string, typos: boolean): Matches {

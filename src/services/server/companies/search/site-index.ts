@@ -14,10 +14,16 @@ export interface SiteOwner {
 /** The companies at each registrable domain. */
 export type SiteIndex = Map<string, SiteOwner[]>;
 
-function claimOn(domain: string, { website, domains }: Company): number {
-  const url = URL.parse(website ?? '');
-  const isHomePage = url?.hostname.replace(/^www\./, '') === domain && url.pathname === '/';
-  return isHomePage ? 2 : domain === domains[0] ? 1 : 0;
+const SURE_CLAIM = 2;
+
+export function hostOf({ website }: Company): string {
+  return URL.parse(website ?? '')?.hostname.replace(/^www\./, '') ?? '';
+}
+
+function claimOn(domain: string, company: Company): number {
+  const isHomePage =
+    hostOf(company) === domain && URL.parse(company.website ?? '')?.pathname === '/';
+  return isHomePage ? SURE_CLAIM : domain === company.domains[0] ? 1 : 0;
 }
 
 export function indexSites(index: SiteIndex, listing: Listing): void {
@@ -25,7 +31,7 @@ export function indexSites(index: SiteIndex, listing: Listing): void {
   const names = new Map([...brands, displayName].map((name) => [nameTerm(name), name]));
   for (const domain of domains) {
     const brand = names.get(nameTerm(labelOf(domain))) ?? names.get(nameTerm(domain));
-    const claim = claimOn(domain, listing.company) + (brand ? 2 : 0);
+    const claim = claimOn(domain, listing.company) + (brand ? SURE_CLAIM : 0);
     const owners = index.get(domain) ?? [];
     owners.push({ listing, shown: brand ?? displayName, claim });
     index.set(domain, owners);
@@ -39,6 +45,11 @@ export function ownerOf(
   country: string | null,
 ): Company | undefined {
   const weight = ({ listing, claim }: SiteOwner): number => likelihood(listing, country) + claim;
-  const best = index.get(domain)?.reduce((one, next) => (weight(next) > weight(one) ? next : one));
+  const all = index.get(domain) ?? [];
+  // Where many have a page, as schools on their town's site, having one proves nothing.
+  const owners = all.filter(
+    ({ claim, listing }) => all.length < 3 || claim >= SURE_CLAIM || listing.popularity > 0,
+  );
+  const [best] = owners.sort((a, b) => weight(b) - weight(a));
   return best && { ...best.listing.company, displayName: best.shown };
 }
