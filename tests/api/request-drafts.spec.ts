@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { useServer } from '../support/api.ts';
-import { attach, pdfOfSize } from '../support/attachments.ts';
+import { attach } from '../support/attachments.ts';
 import { createClient, ok, PASSWORD } from '../support/client.ts';
 import { customCompany, draftRequest, sentRequest, takeStep } from '../support/requests.ts';
 
@@ -145,9 +145,7 @@ describe('an existing draft', () => {
 
   it('is deleted with its attachments', async () => {
     const { id } = await draftRequest(user);
-    const attachment = await ok(
-      attach(user, { ownerType: 'request', ownerId: id }, pdfOfSize(2000)),
-    );
+    const attachment = await ok(attach(user, { ownerId: id }));
     expect((await user.delete(`/requests/${id}`)).status).toBe(204);
     expect((await user.get(`/requests/${id}`)).status).toBe(404);
     expect((await user.get(`/attachments/${attachment.id}`)).status).toBe(404);

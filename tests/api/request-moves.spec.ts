@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { findUser } from '../../src/services/server/account/user.ts';
-import { escalateRequest } from '../../src/services/server/requests/steps.service.ts';
+import {
+  escalateRequest,
+  unescalateRequest,
+} from '../../src/services/server/requests/steps.service.ts';
 import { useServer } from '../support/api.ts';
 import { ok } from '../support/client.ts';
 import {
@@ -122,4 +125,25 @@ it('does not undo a filed complaint, nor the making of a draft', async () => {
   for (const { id } of [await STATUSES.escalated(), await STATUSES.draft()]) {
     expect((await user.post(`/requests/${id}/undo`)).body.code).toBe('nothing_to_undo');
   }
+});
+
+it('keeps later steps, in their order, when a filing is taken back', async () => {
+  const { ctx } = server;
+  const request = await STATUSES.escalated();
+  await recordReply(user, request, 'acknowledged');
+  await recordReply(user, request, 'partial');
+  const owner = await findUser(ctx, ctx.db.sql, user.id);
+  const { complaintId } = request.timeline.at(-1);
+  await ctx.db.asUser(user.id, (trx) =>
+    unescalateRequest(ctx, trx, owner, request.id, complaintId),
+  );
+  await recordReply(user, request, 'use_form');
+  const { status, timeline } = await ok(user.get(`/requests/${request.id}`));
+  expect(status).toBe('partial');
+  expect(timeline.slice(2).map(({ kind }) => kind)).toEqual([
+    'refused',
+    'acknowledged',
+    'partial',
+    'use_form',
+  ]);
 });

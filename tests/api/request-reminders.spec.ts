@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { requestJobs } from '../../src/services/server/requests/requests.jobs.ts';
 import { useServer } from '../support/api.ts';
-import { createClient, ok, PASSWORD } from '../support/client.ts';
+import { ok } from '../support/client.ts';
 import {
   customCompany,
   draftRequest,
@@ -34,13 +34,7 @@ async function runOn(...days) {
   for (const day of days) await runAt(`2027-${day}T10:00:00Z`);
 }
 
-/** Signs in afresh, as a session does not outlast every journey in time. */
-async function again({ email }) {
-  const { token } = await ok(server.anonymous.post('/auth/login', { email, password: PASSWORD }));
-  return createClient(server.url, token);
-}
-
-const read = async (user, { id }) => ok((await again(user)).get(`/requests/${id}`));
+const read = (user, { id }) => ok(user.get(`/requests/${id}`));
 const reminders = async (user) =>
   (await server.mailsTo(user.email)).filter(({ text }) => text.includes('/requests'));
 const subjects = async (user) => (await reminders(user)).map(({ subject }) => subject);
@@ -70,7 +64,7 @@ describe('the daily job', () => {
   it('reads only what is due', async () => {
     const { user } = await start();
     await runOn('04-03');
-    await sentRequest(await again(user), { identifiers: ['x'] });
+    await sentRequest(user);
     expect(await runAt('2027-04-08T10:00:00Z')).toBe(0);
     expect(await runAt('2027-04-09T10:00:00Z')).toBe(1);
   });
@@ -78,9 +72,8 @@ describe('the daily job', () => {
   it('marks a reopened request again, without a second mail', async () => {
     const { user, request } = await start();
     await runOn('04-11');
-    const client = await again(user);
-    await takeStep(client, request, 'undo');
-    await takeStep(client, request, 'send', { sentAt: '2027-03-10' });
+    await takeStep(user, request, 'undo');
+    await takeStep(user, request, 'send', { sentAt: '2027-03-10' });
     await runOn('04-12');
     expect((await read(user, request)).status).toBe('overdue');
     expect(await subjects(user)).toEqual([OVERDUE]);
@@ -118,9 +111,9 @@ describe('reminder mails', () => {
   it('follow an extension, and end with an answer', async () => {
     const { user, request } = await start();
     await runOn('04-03');
-    await recordReply(await again(user), request, 'extension');
+    await recordReply(user, request, 'extension');
     await runOn('04-09', '04-11', '06-03');
-    await recordReply(await again(user), request, 'answered');
+    await recordReply(user, request, 'answered');
     await runOn('06-09', '06-11');
     expect(await subjects(user)).toEqual([WEEK, WEEK]);
   });

@@ -32,11 +32,12 @@ describe('on every day of eight years', () => {
       fc.property(holidays, fc.boolean(), fc.nat(40), (days, extended, pausedDays) => {
         const closed = new Set(days);
         const isHoliday = (day) => closed.has(day);
-        return EIGHT_YEARS.every((receivedAt) => {
+        const wrong = EIGHT_YEARS.filter((receivedAt) => {
           let expected = addDays(monthsLater(receivedAt, extended ? 3 : 1), pausedDays);
           while (isWeekend(expected) || isHoliday(expected)) expected = addDays(expected, 1);
-          return legalDeadline({ receivedAt, extended, pausedDays }, isHoliday) === expected;
+          return legalDeadline({ receivedAt, extended, pausedDays }, isHoliday) !== expected;
         });
+        expect(wrong).toEqual([]);
       }),
       { numRuns: 10 },
     );

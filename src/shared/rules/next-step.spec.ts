@@ -72,6 +72,12 @@ describe('the next step', () => {
     ],
     ['"we hold no data"', [SENT, reply('no_data')], '03-21', { kind: 'close' }],
     ['a complaint', [SENT, OVERDUE, { type: 'escalated' }], '05-01', { kind: 'follow_complaint' }],
+    [
+      'a complete answer after all',
+      [SENT, reply('partial'), checklist()],
+      '03-21',
+      { kind: 'close' },
+    ],
     ['a closed request', [SENT, { type: 'closed' }], '05-01', { kind: 'none' }],
   ])('after %s', (_case, timeline, today, step) => {
     expect(nextStep(requestAfter(timeline), `2027-${today}`)).toEqual(step);

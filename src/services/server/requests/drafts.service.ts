@@ -1,31 +1,25 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import * as z from 'zod/mini';
-import type { Company } from '../../../shared/contracts/companies.contract.ts';
-import { fieldProblems } from '../../../shared/contracts/errors.ts';
-import {
-  newRequestSchema,
-  type DraftChange,
-  type NewRequest,
-  type NewRequests,
+import { randomUUID } from 'node:crypto';
+import type {
+  DraftChange,
+  NewRequest,
+  NewRequests,
 } from '../../../shared/contracts/request-drafts.contract.ts';
 import type {
   DuplicateDetails,
   RequestDetail,
   RequestItem,
 } from '../../../shared/contracts/requests.contract.ts';
-import { LETTER_LANGUAGES } from '../../../shared/letters/letter-texts.ts';
-import { defaultLetterLanguage } from '../../../shared/rules/letter-language.ts';
-import { recipientOf } from '../../../shared/rules/recipient.ts';
 import { UNSENT } from '../../../shared/rules/request-progress.ts';
 import { after } from '../../../utils/instant.ts';
-import { completeProfile, todayOf, type User } from '../account/user.ts';
+import { todayOf, type User } from '../account/user.ts';
 import { removeAttachments } from '../attachments/attachments.service.ts';
 import { getCompanies } from '../companies/companies.service.ts';
 import type { Context } from '../context.ts';
 import type { Trx } from '../database/database.ts';
 import { Failure, found, invalidField } from '../failure.ts';
-import { letterTextsOf } from '../letter-texts.ts';
-import { addressedTo, getRequest } from './requests.service.ts';
+import { changedContent, newContent } from './draft-content.ts';
+import { newReference } from './reference.ts';
+import { getRequest } from './requests.service.ts';
 import {
   countRequests,
   deleteRequestRow,
@@ -40,50 +34,9 @@ import { requireMove } from './timeline.ts';
 
 const MAX_REQUESTS = 5000;
 
-/** No vowels, so no words, and nothing that is misread on paper. */
-const REFERENCE_SIGNS = '23456789BCDFGHJKMNPQRTVWX';
-
 interface Write {
   writeId: string;
   force?: boolean;
-}
-
-function newReference(): string {
-  const group = (): string =>
-    Array.from({ length: 4 }, () => REFERENCE_SIGNS[randomInt(REFERENCE_SIGNS.length)]).join('');
-  return `DR-${group()}-${group()}`;
-}
-
-function contentOf(
-  input: NewRequest,
-  defaults: Pick<Content, 'recipient' | 'language' | 'brand'>,
-): Content {
-  const { companyId, type, identifiers, contact } = input;
-  const filled = (text?: string | null): string | null => (text === '' ? null : (text ?? null));
-  const content = {
-    companyId,
-    type,
-    identifiers,
-    contact,
-    categories: type === 'erase_partial' ? (input.categories ?? []) : [],
-    correction: type === 'rectify' ? filled(input.correction) : null,
-    ground: type === 'restrict' ? (input.ground ?? null) : null,
-    transferTo: type === 'portability' ? filled(input.transferTo) : null,
-    leak: type === 'access' ? (input.leak ?? null) : null,
-    note: filled(input.note),
-    brand: input.brand === undefined ? defaults.brand : filled(input.brand),
-    language: letterTextsOf(input.language ?? defaults.language).language,
-    recipient: defaults.recipient,
-  };
-  return addressedTo(content, undefined);
-}
-
-function contentFor(user: User, input: NewRequest, company: Company): Content {
-  return contentOf(input, {
-    recipient: recipientOf(company),
-    language: defaultLetterLanguage(company, completeProfile(user), LETTER_LANGUAGES),
-    brand: company.displayName === company.name ? null : company.displayName,
-  });
 }
 
 async function refuseDuplicates(
@@ -116,7 +69,7 @@ async function createDrafts(
         // A millisecond apart, so that they keep their order.
         createdAt: after(now, index + 1 - inputs.length),
         reference: newReference(),
-        content: contentFor(user, { ...input, companyId: company.id }, company),
+        content: newContent(user, { ...input, companyId: company.id }, company),
         progress: UNSENT,
         remindedOn: null,
       },
@@ -172,9 +125,7 @@ export async function changeDraft(
     const before = await readDossier(trx, user, id);
     const { request } = before;
     requireMove(request, 'edit');
-    const { data, error } = z.safeParse(newRequestSchema, { ...request.content, ...change });
-    if (error) throw new Failure(422, 'invalid_input', { fields: fieldProblems(error.issues) });
-    const content = contentOf(data, request.content);
+    const content = changedContent(request.content, change);
     if (!force && content.type !== request.content.type) {
       await refuseDuplicates(ctx, trx, user, [content]);
     }

@@ -38,8 +38,8 @@ export async function companyOfDraft(
 }
 
 export function addressedTo(content: Content, company: Company | undefined): Content {
-  const recipient = company ? recipientOf(company) : content.recipient;
-  return { ...content, recipient: withContact(recipient, content.contact) };
+  if (!company) return content;
+  return { ...content, recipient: withContact(recipientOf(company), content.contact) };
 }
 
 export function detailOf(ctx: Context, user: User, { request, timeline }: Dossier): RequestDetail {
@@ -71,6 +71,6 @@ export async function getRequest(
 ): Promise<RequestDetail> {
   const { request, timeline } = await readDossier(trx ?? ctx.db.sql, user, id);
   const company = trx ? undefined : await companyOfDraft(ctx, user, request);
-  const content = company ? addressedTo(request.content, company) : request.content;
+  const content = addressedTo(request.content, company);
   return detailOf(ctx, user, { request: { ...request, content }, timeline });
 }

@@ -130,14 +130,15 @@ export async function updateDossier(
   user: User,
   { before, after }: { before: Dossier; after: Dossier },
 ): Promise<void> {
-  const { id, userId, ...row } = requestRow(core, user, after.request);
+  const { id, userId, createdAt, ...row } = requestRow(core, user, after.request);
   await trx.updateTable('requests').set(row).where('id', '=', id).execute();
-  const gone = before.timeline.filter((event) => !after.timeline.includes(event));
+  const kept = before.timeline.filter((event, index) => event === after.timeline[index]).length;
+  const gone = before.timeline.slice(kept);
   if (gone.length > 0) {
     const ids = gone.map((event) => event.id);
     await trx.deleteFrom('requestEvents').where('id', 'in', ids).execute();
   }
-  const added = eventRows(core, user, after, before.timeline.length - gone.length);
+  const added = eventRows(core, user, after, kept);
   if (added.length > 0) await trx.insertInto('requestEvents').values(added).execute();
 }
 

@@ -34,7 +34,12 @@ export interface Step extends Dossier {
 }
 
 /** The day that the user gave, or today. */
-function dayOf({ user, today }: Step, field: string, given?: Day, earliest?: Day | null): Day {
+export function dayOf(
+  { user, today }: Pick<Step, 'user' | 'today'>,
+  field: string,
+  given?: Day,
+  earliest?: Day | null,
+): Day {
   const from = earliest ?? GDPR_APPLIES_FROM;
   // After a change of time zone, today may lie before a day that is already recorded.
   if (given === undefined) return today < from ? from : today;

@@ -150,3 +150,18 @@ export async function escalateRequest(
   const after = withEvent(before, { id: randomUUID(), type: 'escalated', day, complaintId });
   await updateDossier(ctx, trx, user, { before, after });
 }
+
+/** For the transaction that takes a filing back. Later steps stay, and count as they then can. */
+export async function unescalateRequest(
+  ctx: Context,
+  trx: Trx,
+  user: User,
+  requestId: string,
+  complaintId: string,
+): Promise<void> {
+  const before = await readDossier(trx, user, requestId);
+  const timeline = before.timeline.filter(
+    (event) => event.type !== 'escalated' || event.complaintId !== complaintId,
+  );
+  await updateDossier(ctx, trx, user, { before, after: withTimeline(before.request, timeline) });
+}
