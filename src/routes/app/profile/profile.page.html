@@ -33,6 +33,8 @@
         </ion-toggle>
       </div>
     </div>
+    <app-reminder-banner />
+    <app-crash-reports-switch />
     <app-language-picker />
   </section>
 
@@ -40,7 +42,7 @@
     <h2>{{ 'profile.yourData' | transloco }}</h2>
     <div class="rows">
       <app-export-rows />
-      <a class="row toned" data-tone="danger" routerLink="delete-account">
+      <a class="row" data-tone="danger" routerLink="delete-account">
         <ion-icon [icon]="deleteIcon" aria-hidden="true" />
         <span class="grow toned">{{ 'deletion.title' | transloco }}</span>
       </a>

@@ -15,6 +15,8 @@ import { AccountState } from '../../../services/app/account/account.state.ts';
 import { Feedback } from '../../../services/app/feedback.ts';
 import { Monogram } from '../components/monogram.ts';
 import { Page } from '../components/page.ts';
+import { CrashReportsSwitch } from '../device/crash-reports-switch.ts';
+import { ReminderBanner } from '../device/reminder-banner.ts';
 import { LanguagePicker } from '../welcome/language-picker.ts';
 import { VerifyNotice } from '../welcome/verify-notice.ts';
 import { CountryPipe } from './country.pipe.ts';
@@ -24,6 +26,7 @@ import { ExportRows } from './export-rows.ts';
   selector: 'app-profile-page',
   imports: [
     CountryPipe,
+    CrashReportsSwitch,
     ExportRows,
     IonButton,
     IonIcon,
@@ -31,6 +34,7 @@ import { ExportRows } from './export-rows.ts';
     LanguagePicker,
     Monogram,
     Page,
+    ReminderBanner,
     RouterLink,
     TranslocoPipe,
     VerifyNotice,

@@ -62,7 +62,7 @@ export async function findSession(
 export async function listSessions(
   core: Core,
   user: User,
-  currentId: string,
+  currentId?: string,
 ): Promise<SessionEntry[]> {
   const rows = await core.db.sql
     .selectFrom('sessions')
