@@ -3,9 +3,9 @@ import { TranslocoPipe } from '@jsverse/transloco';
 import type { DetailsForm } from '../../../services/app/account/details-form.ts';
 import { Language } from '../../../services/app/language.ts';
 import { COUNTRIES, GERMAN_STATES } from '../../../shared/rules/countries.ts';
+import { nameOf } from '../../../utils/format.ts';
 import { SelectField } from '../components/select-field.ts';
 import { TextField } from '../components/text-field.ts';
-import { countryName } from './country.pipe.ts';
 
 @Component({
   selector: 'app-details-fields',
@@ -51,8 +51,8 @@ export class DetailsFields {
   }));
   protected readonly countries = computed(() => {
     const language = this.#language.current();
-    return COUNTRIES.map((value) => ({ value, label: countryName(language, value) })).sort((a, b) =>
-      a.label.localeCompare(b.label, language),
+    return COUNTRIES.map((value) => ({ value, label: nameOf(language, 'region', value) })).sort(
+      (a, b) => a.label.localeCompare(b.label, language),
     );
   });
 }

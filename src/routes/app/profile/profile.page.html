@@ -8,7 +8,7 @@
         <strong>{{ user.fullName }}</strong>
         <span class="small">{{ user.email }}</span>
         @if (user.country) {
-        <span class="small">{{ user.country | country }}</span>
+        <span class="small">{{ countryName(user.country) }}</span>
         }
       </span>
     </a>

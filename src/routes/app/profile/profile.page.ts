@@ -13,19 +13,19 @@ import {
 } from 'ionicons/icons';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { Feedback } from '../../../services/app/feedback.ts';
+import { Language } from '../../../services/app/language.ts';
+import { nameOf } from '../../../utils/format.ts';
 import { Monogram } from '../components/monogram.ts';
 import { Page } from '../components/page.ts';
 import { CrashReportsSwitch } from '../device/crash-reports-switch.ts';
 import { ReminderBanner } from '../device/reminder-banner.ts';
 import { LanguagePicker } from '../welcome/language-picker.ts';
 import { VerifyNotice } from '../welcome/verify-notice.ts';
-import { CountryPipe } from './country.pipe.ts';
 import { ExportRows } from './export-rows.ts';
 
 @Component({
   selector: 'app-profile-page',
   imports: [
-    CountryPipe,
     CrashReportsSwitch,
     ExportRows,
     IonButton,
@@ -43,6 +43,7 @@ import { ExportRows } from './export-rows.ts';
 })
 export class ProfilePage {
   readonly #feedback = inject(Feedback);
+  readonly #language = inject(Language);
 
   protected readonly account = inject(AccountState);
   protected readonly deleteIcon = trashOutline;
@@ -52,6 +53,10 @@ export class ProfilePage {
     { path: 'two-step', icon: lockClosedOutline, key: 'secondFactor.title' },
     { path: 'sessions', icon: phonePortraitOutline, key: 'sessions.title' },
   ];
+
+  protected countryName(country: string): string {
+    return nameOf(this.#language.current(), 'region', country);
+  }
 
   protected async switchReminders(toggle: IonToggle): Promise<void> {
     const remindersOn = Boolean(toggle.checked);

@@ -5,9 +5,10 @@ import { ApiError } from '../../../services/app/api/api-error.ts';
 import { Feedback } from '../../../services/app/feedback.ts';
 import { Language } from '../../../services/app/language.ts';
 import { INTERFACE_LANGUAGES } from '../../../shared/messages/languages.ts';
+import { nameOf } from '../../../utils/format.ts';
 
 function ownName(code: string): string {
-  const name = new Intl.DisplayNames(code, { type: 'language' }).of(code) ?? code;
+  const name = nameOf(code, 'language', code);
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 

@@ -1,6 +1,5 @@
 import { inject } from '@angular/core';
 import * as z from 'zod/mini';
-import { failsAs } from '../../../shared/contracts/errors.ts';
 import { emailSchema } from '../../../shared/contracts/fields.ts';
 import { MAX_EXTRA_EMAILS } from '../../../shared/contracts/leaks.contract.ts';
 import {
@@ -16,16 +15,9 @@ import { AccountState } from './account.state.ts';
 
 type Details = Record<'fullName' | 'country' | 'region' | 'address' | 'extraEmails', string>;
 
-const detailsSchema = z
-  .extend(profileChangeSchema, {
-    extraEmails: z.array(emailSchema).check(z.maxLength(MAX_EXTRA_EMAILS)),
-  })
-  .check(
-    z.refine(({ country, region }) => country !== 'DE' || !!region, {
-      path: ['region'],
-      ...failsAs('unknown_region'),
-    }),
-  );
+const detailsSchema = z.extend(profileChangeSchema, {
+  extraEmails: z.array(emailSchema).check(z.maxLength(MAX_EXTRA_EMAILS)),
+});
 
 function deviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -47,7 +39,7 @@ function bodyOf({ region, extraEmails, ...details }: Details, ownEmail: string):
   const timeZone = deviceTimeZone();
   return {
     ...details,
-    region: region || null,
+    region: details.country === 'DE' ? region : null,
     // A device without a usable zone leaves the choice to the server, which takes the country's.
     timeZone: profileChangeSchema.safeParse({ timeZone }).data?.timeZone,
     extraEmails: [...emails],
