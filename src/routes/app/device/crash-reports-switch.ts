@@ -1,26 +1,28 @@
 import { Component, inject } from '@angular/core';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { CrashConsent } from '../../../services/app/device/crash-consent.ts';
 
 /** A card of its own. It takes no room where nothing can be reported. */
 @Component({
   selector: 'app-crash-reports-switch',
-  imports: [TranslocoPipe],
+  imports: [IonToggle, TranslocoPipe],
   template: `
     @if (consent.available) {
       <div class="rows">
-        <label class="row">
-          <input
-            #box
-            type="checkbox"
+        <div class="row">
+          <ion-toggle
+            class="grow"
+            justify="space-between"
             [checked]="consent.given()"
-            (change)="consent.set(box.checked)"
-          />
-          <span class="grow">
-            {{ 'device.crashReports.label' | transloco }}
-            <span class="soft small">{{ 'device.crashReports.hint' | transloco }}</span>
-          </span>
-        </label>
+            (ionChange)="consent.set($event.detail.checked)"
+          >
+            <span class="grow">
+              {{ 'device.crashReports.label' | transloco }}
+              <span class="small">{{ 'device.crashReports.hint' | transloco }}</span>
+            </span>
+          </ion-toggle>
+        </div>
       </div>
     }
   `,

@@ -3,6 +3,7 @@ import { followBackButton } from './back-button.ts';
 import { reportCrashes } from './crashlytics.ts';
 import { removeOutgoing } from './filesystem.ts';
 import { keepFieldsAboveKeyboard } from './keyboard.ts';
+import { scheduleReminders } from './reminders.ts';
 import { matchStatusBarToTheme } from './status-bar.ts';
 
 /** Runs after every load of the phone app, and so also after signing out. */
@@ -11,6 +12,7 @@ export function startPhone(): void {
   matchStatusBarToTheme();
   keepFieldsAboveKeyboard();
   followBackButton();
+  scheduleReminders();
   openMailedLinks();
   receiveRestoredPhotos();
   void removeOutgoing();
