@@ -60,9 +60,7 @@ export function writeText(
   const { width = doc.page.width - MARGINS.right - x, lineGap = 1.5 } = placing;
   doc.font(tag.startsWith('H') ? 'bold' : 'regular').fontSize(size);
   const element = doc.struct(tag, {}, () => {
-    // Without ligatures, so that the text extracts as it was written.
-    const features = { liga: false } as unknown as PDFKit.Mixins.OpenTypeFeatures[];
-    doc.text(text.replaceAll('\t', ' '), x, y ?? doc.y, { width, lineGap, features });
+    doc.text(text.replaceAll('\t', ' '), x, y ?? doc.y, { width, lineGap });
   });
   parent.add(element);
   element.end();
