@@ -67,7 +67,7 @@ test('registering stays a to-do until the user confirms it', async ({
   await front.getByRole('link', { name: 'To do: register' }).click();
   await button(front, 'Go to the organiser').click();
   await expect.poll(() => page.evaluate(() => window.opened)).toBe(EXTERNAL.joinUrl);
-  await expect(front).toContainText('You are not part of this claim until you register');
+  await expect(front).toContainText('You have not joined yet');
   await expect(front).not.toContainText('will contact you');
 
   await button(front, 'I registered with the organiser').click();
@@ -138,6 +138,8 @@ test('a Dutch user sees real claims with their reasons, also offline', async ({
   await button(front, 'Eligible only').click();
   await front.getByRole('link').first().click();
   await expect(front).toContainText('We have not confirmed that this claim is still open');
+  await button(front, 'Join').click();
+  await expect(front.getByRole('radio', { name: 'Yes' })).toBeInViewport();
 
   await context.setOffline(true);
   await answerAndJoin(front, 'Yes');

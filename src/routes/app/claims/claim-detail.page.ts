@@ -8,7 +8,6 @@ import {
   signal,
   untracked,
 } from '@angular/core';
-import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
@@ -25,6 +24,7 @@ import { currentParticipation } from '../../../shared/rules/participation-steps.
 import { FormError } from '../components/form-error.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
+import { routeParam } from '../components/route-param.ts';
 import { ClaimFacts } from './claim-facts.ts';
 import { ClaimReasons } from './claim-reasons.ts';
 import { JoinQuestions } from './join-questions.ts';
@@ -51,7 +51,7 @@ export class ClaimDetailPage {
   readonly #language = inject(Language);
   readonly #injector = inject(Injector);
   readonly #host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  readonly #id = inject(ActivatedRoute).snapshot.paramMap.get('id') ?? '';
+  readonly #id = routeParam('id');
   readonly #mine = computed(() => this.#state.participations.value() ?? []);
 
   protected readonly data = [this.#state.claims, this.#state.participations];
@@ -95,7 +95,7 @@ export class ClaimDetailPage {
     const model = form.check();
     if (!model) return;
     const answers = answersIn(claim, model);
-    if (!answersQualify(claim.questions, answers)) return this.#ruledOut.set(form.model());
+    if (!answersQualify(claim.questions, answers)) { this.#ruledOut.set(form.model()); return; }
     const body = { claimId: claim.id, version: claim.version, answers, consent: true } as const;
     if (await form.submit(() => this.#state.join(body))) {
       await this.#host.querySelector('ion-content')?.scrollToTop();

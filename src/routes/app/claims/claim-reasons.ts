@@ -4,6 +4,7 @@ import { AccountState } from '../../../services/app/account/account.state.ts';
 import { Language } from '../../../services/app/language.ts';
 import type { MatchedClaim } from '../../../shared/contracts/claims.contract.ts';
 import { isOpen } from '../../../shared/rules/claim-eligibility.ts';
+import { nameOf } from '../../../utils/format.ts';
 
 /** Why a claim matches the user, and what speaks against it. */
 @Component({
@@ -42,10 +43,5 @@ export class ClaimReasons {
     country: 'neutral',
   };
   protected readonly closed = computed(() => !isOpen(this.claim(), this.#account.today()));
-  protected readonly countries = computed(() => {
-    const names = new Intl.DisplayNames(this.#language.current(), { type: 'region' });
-    return this.claim()
-      .countries.map((country) => names.of(country))
-      .join(', ');
-  });
+  protected readonly countries = computed(() => this.claim().countries.map((country) => nameOf(this.#language.current(), 'region', country)).join(', '));
 }

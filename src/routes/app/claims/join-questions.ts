@@ -1,11 +1,11 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, input } from '@angular/core';
 import type { FieldTree } from '@angular/forms/signals';
 import { TranslocoPipe } from '@jsverse/transloco';
 import type { JoinForm } from '../../../services/app/claims/join-form.ts';
-import { Language } from '../../../services/app/language.ts';
 import type { Claim } from '../../../shared/contracts/claims.contract.ts';
 import { CheckField } from '../components/check-field.ts';
 import { ChoiceField } from '../components/choice-field.ts';
+import { translatedOptions } from '../components/options.ts';
 
 @Component({
   selector: 'app-join-questions',
@@ -29,14 +29,10 @@ import { ChoiceField } from '../components/choice-field.ts';
   `,
 })
 export class JoinQuestions {
-  readonly #language = inject(Language);
-
   readonly claim = input.required<Claim>();
   readonly form = input.required<JoinForm>();
 
-  protected readonly options = computed(() =>
-    ['yes', 'no'].map((value) => ({ value, label: this.#language.translate(`common.${value}`) })),
-  );
+  protected readonly options = translatedOptions(() => ['yes', 'no'], 'common');
   protected readonly recipient = computed(() => {
     const { mode, organiser } = this.claim();
     return mode === 'handover' && !organiser ? 'unnamed' : mode;
