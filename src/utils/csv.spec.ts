@@ -13,6 +13,7 @@ describe('readCsv', () => {
     ['title and empty rows', 'Our list, 2027\n;\nname;e-mail\n;\nShop;a@shop.example\n\n'],
     ['a title that is a heading too', 'Company\nname\te-mail\nShop\ta@shop.example'],
     ['other spellings and order', ' PRIVACY_EMAIL , Company \n a@shop.example , Shop '],
+    ['a line of sums', 'name,e-mail,count\nShop,a@shop.example,3\nTotal,,3'],
     ['a repeated header', 'name,e-mail\nShop,a@shop.example\nname,e-mail'],
   ])('reads %s', (_name, text) => {
     expect(cellsOf(text)).toEqual([{ name: 'Shop', privacyEmail: 'a@shop.example' }]);

@@ -37,6 +37,13 @@ function namesIn<Name extends string>(
   return names.map((name, index) => (name && names.indexOf(name) === index ? name : undefined));
 }
 
+/** A spreadsheet's line of sums: its label, and nothing but numbers. */
+function isTotal(cells: string[]): boolean {
+  const [label = '', ...sums] = cells.filter(Boolean);
+  const isLabel = /^(grand)?(total|totaal|totale|sum|summe|gesamt)$/.test(plain(label));
+  return isLabel && sums.length > 0 && sums.every((sum) => /^[\d\s.,-]+$/.test(sum));
+}
+
 /** The separator and the row under which most headings are known. */
 function findHeader(
   text: string,
@@ -71,7 +78,12 @@ export function readCsv<Name extends string>(
   const headings = lines[header.index] ?? [];
   const names = namesIn(headings, known);
   const rows = lines.flatMap((cells, index) => {
-    if (index <= header.index || !cells.some(Boolean) || cells.join() === headings.join())
+    if (
+      index <= header.index ||
+      !cells.some(Boolean) ||
+      isTotal(cells) ||
+      cells.join() === headings.join()
+    )
       return [];
     const filled = names.flatMap((name, at) => (name && cells[at] ? [[name, cells[at]]] : []));
     return {

@@ -40,7 +40,25 @@ describe('editing', () => {
     });
   });
 
+  it('reads words, sums and dates as people write them', async () => {
+    const typed = {
+      status: ' Open',
+      optMode: 'Opt out',
+      compensationMin: '100',
+      closesAt: '1.6.2099',
+      lastCheckedAt: '2027/01/05',
+    };
+    expect(await addClaim(server, typed)).toMatchObject({
+      status: 'open',
+      optMode: 'opt-out',
+      compensationMin: 100,
+      closesAt: '2099-06-01',
+      lastCheckedAt: '2027-01-05',
+    });
+  });
+
   it.each([
+    [{ closesAt: '01/02/2027' }, 'closesAt'],
     [{ joinUrl: 'javascript:void(0)' }, 'joinUrl'],
     [{ mode: 'external' }, 'organiserUrl'],
     [{ compensationMin: 600 }, 'compensationMax'],
@@ -87,6 +105,18 @@ describe('importing', () => {
     expect(await list()).toEqual(before);
   });
 
+  it("reads companies from a spreadsheet's CSV, and counts rows as it does", async () => {
+    const csv =
+      '\uFEFFOur list;;\r\n;;\r\nCompany;E-Mail;Notes\r\nKöln Kiosk;dpo@kiosk.example;new\r\n';
+    const refused = await importText(server, 'companies', `${csv}Other;no address;`);
+    expect(Object.keys(refused.body.fields)).toEqual(['row 5, privacyEmail']);
+    expect((await importText(server, 'companies', csv)).body).toMatchObject({
+      added: 1,
+      ignoredColumns: ['Notes'],
+    });
+    expect((await importText(server, 'companies', csv)).body).toMatchObject({ unchanged: 1 });
+  });
+
   it.each([
     ['[]', 'import_empty'],
     ['[{"title":', 'import_not_json'],
@@ -114,4 +144,10 @@ describe('seeding', () => {
     await seed(server.ctx);
     expect((await entry('nl-cuic-odido')).retired).toBe(false);
   });
+});
+
+it('describes the fields of a claim in the OpenAPI document', async () => {
+  const { paths } = await ok(server.anonymous.get('/openapi.json'));
+  const { schema } = paths['/api/admin/claims'].post.requestBody.content['application/json'];
+  expect(schema.required).toEqual(['title', 'companyName', 'countries', 'summary']);
 });

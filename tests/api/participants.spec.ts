@@ -1,5 +1,10 @@
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
+import { findUser } from '../../src/services/server/account/user.ts';
+import {
+  findParticipation,
+  saveParticipation,
+} from '../../src/services/server/claims/participations.store.ts';
 import { useServer } from '../support/api.ts';
 import { addClaim, claimFields, EXTERNAL, joinClaim, joining } from '../support/claims.ts';
 import { ok } from '../support/client.ts';
@@ -54,6 +59,20 @@ it('exports those who still consent, under the questions that they were asked', 
   ]);
   const path = `/admin/participations?claimId=${claim.id}&status=withdrawn`;
   expect(await ok(server.admin.get(path))).toMatchObject([{ id: withdrawn.id }]);
+});
+
+it('reads more participants than one page holds', async () => {
+  const [client, claim, { ctx }] = [await server.signUp(), await addClaim(server), server];
+  const { id } = await joinClaim(client, claim);
+  await ctx.db.asUser(client.id, async (trx) => {
+    const user = await findUser(ctx, trx, client.id);
+    const first = await findParticipation(trx, user, id);
+    for (let copy = 0; copy < 600; copy++) {
+      await saveParticipation(ctx, trx, user, { ...first, id: `${id}-${copy}` });
+    }
+  });
+  const listed = await ok(server.admin.get(`/admin/participations?claimId=${claim.id}`));
+  expect([listed.length, new Set(listed.map(({ id }) => id)).size]).toEqual([601, 601]);
 });
 
 it('never lists, exports or decides someone who saved an external claim', async () => {

@@ -30,7 +30,10 @@ export function catalogueCommand<Fields extends object>(
     .action(({ json }: { json?: boolean }) =>
       withContext(async ({ db }) => {
         const entries = await kind.store.all(db.sql);
-        if (json) { printJson(entries.map(listed)); return; }
+        if (json) {
+          printJson(entries.map(listed));
+          return;
+        }
         for (const { id, key, origin, retired, fields } of entries) {
           console.log([id, key, retired ? 'retired' : origin, kind.labelOf(fields)].join('\t'));
         }

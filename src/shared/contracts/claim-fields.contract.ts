@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { registrableDomain } from '../../utils/domain.ts';
 import { failsAs } from './errors.ts';
 import { CLAIM_MODES, CLAIM_STATUSES, MAX_QUESTIONS, OPT_MODES } from './claims.contract.ts';
-import { countrySchema, daySchema, idSchema, line, paragraphs, webUrlSchema } from './fields.ts';
+import { countrySchema, idSchema, line, paragraphs, webUrlSchema } from './fields.ts';
 
 function orNull<Schema extends z.ZodMiniType>(
   schema: Schema,
@@ -17,7 +17,35 @@ function listOf<Schema extends z.ZodMiniType>(
   return z._default(z.array(schema).check(z.maxLength(max)), []);
 }
 
-const euros = z.int().check(z.gte(0), z.lte(10_000_000));
+/** Tidies text before the schema sees it. */
+function typed<Value>(
+  tidy: (text: string) => unknown,
+  schema: z.ZodMiniType<Value>,
+): z.ZodMiniType<Value> {
+  return z.pipe(
+    z.transform((value: unknown) => (typeof value === 'string' ? tidy(value.trim()) : value)),
+    schema,
+  );
+}
+
+function oneOf<Word extends string>(words: readonly Word[]): z.ZodMiniType<Word> {
+  return typed((text) => text.toLowerCase().replace(/[\s_]+/g, '-'), z.enum(words));
+}
+
+/** `01/02/2027` is refused, as it could mean either month. */
+const daySchema = typed(
+  (text) =>
+    text
+      .replace(/^(\d\d?)\.(\d\d?)\.(\d{4})$/, '$3-$2-$1')
+      .replace(/^(\d{4})[/.-](\d\d?)[/.-](\d\d?)(T.*)?$/, '$1-$2-$3')
+      .replace(/-(\d)\b/g, '-0$1'),
+  z.iso.date(failsAs('day_unclear')),
+);
+
+const euros = typed(
+  (text) => (/^\d+$/.test(text) ? Number(text) : text),
+  z.int().check(z.gte(0), z.lte(10_000_000)),
+);
 
 const domainSchema = line(1, 253).check(
   z.overwrite((text) => registrableDomain(text) ?? text),
@@ -49,11 +77,11 @@ const givenSchema = z.strictObject({
   compensationNote: orNull(line(1, 500)),
   cost: orNull(line(1, 500)),
   closesAt: orNull(daySchema),
-  status: z._default(z.enum(CLAIM_STATUSES), 'open'),
+  status: z._default(oneOf(CLAIM_STATUSES), 'open'),
   statusNote: orNull(paragraphs(1, 1000)),
   confirmedOpen: z.optional(z.boolean()),
-  mode: z.optional(z.enum(CLAIM_MODES)),
-  optMode: orNull(z.enum(OPT_MODES)),
+  mode: z.optional(oneOf(CLAIM_MODES)),
+  optMode: orNull(oneOf(OPT_MODES)),
   organiser: orNull(line(1, 200)),
   organiserUrl: orNull(webUrlSchema),
   joinUrl: orNull(webUrlSchema),

@@ -95,7 +95,10 @@ export class ClaimDetailPage {
     const model = form.check();
     if (!model) return;
     const answers = answersIn(claim, model);
-    if (!answersQualify(claim.questions, answers)) { this.#ruledOut.set(form.model()); return; }
+    if (!answersQualify(claim.questions, answers)) {
+      this.#ruledOut.set(form.model());
+      return;
+    }
     const body = { claimId: claim.id, version: claim.version, answers, consent: true } as const;
     if (await form.submit(() => this.#state.join(body))) {
       await this.#host.querySelector('ion-content')?.scrollToTop();

@@ -43,5 +43,9 @@ export class ClaimReasons {
     country: 'neutral',
   };
   protected readonly closed = computed(() => !isOpen(this.claim(), this.#account.today()));
-  protected readonly countries = computed(() => this.claim().countries.map((country) => nameOf(this.#language.current(), 'region', country)).join(', '));
+  protected readonly countries = computed(() =>
+    this.claim()
+      .countries.map((country) => nameOf(this.#language.current(), 'region', country))
+      .join(', '),
+  );
 }
