@@ -1,0 +1,60 @@
+import { Component, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { Feedback } from '../../../services/app/feedback.ts';
+import { Form } from '../../../services/app/form.ts';
+import { LeaksState } from '../../../services/app/leaks/leaks.state.ts';
+import {
+  newMonitoredEmailSchema,
+  type MonitoredEmail,
+} from '../../../shared/contracts/leaks.contract.ts';
+import { FormError } from '../components/form-error.ts';
+import { Page } from '../components/page.ts';
+import { TextField } from '../components/text-field.ts';
+
+@Component({
+  selector: 'app-add-email-page',
+  imports: [FormError, IonButton, Page, TextField, TranslocoPipe],
+  template: `
+    <app-page [heading]="'leaks.add.title' | transloco" back="/leaks">
+      <form class="stack" novalidate (submit)="$event.preventDefault(); add()">
+        <app-text-field
+          kind="email"
+          autocomplete="email"
+          [field]="form.fields.email"
+          [label]="'leaks.add.label' | transloco"
+          [hint]="'leaks.add.hint' | transloco"
+        />
+        <app-form-error [message]="form.error()" />
+        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
+          'leaks.confirm.send' | transloco
+        }}</ion-button>
+      </form>
+    </app-page>
+  `,
+})
+export class AddEmailPage {
+  readonly #leaks = inject(LeaksState);
+  readonly #feedback = inject(Feedback);
+  readonly #nav = inject(NavController);
+
+  protected readonly form = new Form({
+    initial: { email: '' },
+    schema: newMonitoredEmailSchema,
+    keepAs: 'monitored-email',
+  });
+
+  protected async add(): Promise<void> {
+    await this.form.submit(async ({ email }) => this.#goOn(await this.#leaks.add(email)));
+  }
+
+  async #goOn({ id, verified, own }: MonitoredEmail): Promise<void> {
+    if (verified || own) {
+      await this.#nav.navigateBack('/leaks');
+      return;
+    }
+    await this.#feedback.attempt(() => this.#leaks.sendCode(id));
+    await this.#nav.navigateForward(['/leaks/confirm', id], { replaceUrl: true });
+  }
+}

@@ -1,0 +1,83 @@
+import { inject, Service } from '@angular/core';
+import type {
+  LeakHit,
+  LeakSettings,
+  LeakSettingsChange,
+  LeakStep,
+  MonitoredEmail,
+} from '../../../shared/contracts/leaks.contract.ts';
+import { ApiClient } from '../api/api-client.ts';
+import { ServerData } from '../api/server-data.ts';
+
+@Service()
+export class LeaksState {
+  readonly #api = inject(ApiClient);
+  readonly #data = inject(ServerData);
+
+  readonly addresses = this.#data.query<MonitoredEmail[]>('/monitored-emails', 'always');
+  readonly hits = this.#data.query<LeakHit[]>('/leak-hits', 'always');
+  readonly settings = this.#data.query<LeakSettings>('/leak-settings', 'always');
+
+  async add(email: string): Promise<MonitoredEmail> {
+    const added = await this.#api.post<MonitoredEmail>('/monitored-emails', { email });
+    this.addresses.update((list) => [...list.filter(({ id }) => id !== added.id), added]);
+    return added;
+  }
+
+  async remove(addressId: string): Promise<void> {
+    await this.#api.delete(`/monitored-emails/${addressId}`);
+    this.addresses.update((list) => list.filter(({ id }) => id !== addressId));
+    this.#replaceHits(addressId, []);
+  }
+
+  async sendCode(id: string): Promise<void> {
+    this.#changeAddress(id, await this.#api.post(`/monitored-emails/${id}/send-code`));
+  }
+
+  async confirm(id: string, code: string): Promise<void> {
+    this.#changeAddress(id, await this.#api.post(`/monitored-emails/${id}/confirm`, { code }));
+  }
+
+  async check(id: string): Promise<void> {
+    const hits = await this.#api.post<LeakHit[]>(`/monitored-emails/${id}/check`);
+    this.#replaceHits(id, hits);
+    const lastCheckedAt = new Date().toISOString();
+    this.#changeAddress(id, { lastCheckedAt, lastCheckFailed: false, leakCount: hits.length });
+  }
+
+  async changeSettings(change: LeakSettingsChange): Promise<void> {
+    this.settings.set(await this.#api.patch<LeakSettings>('/leak-settings', change));
+  }
+
+  async markSeen(id: string): Promise<void> {
+    await this.#api.patch(`/leak-hits/${id}`, { seenByUser: true });
+    this.#changeHit(id, () => ({ seenByUser: true }));
+  }
+
+  /** Takes over only this step, as the answers to quick ticks may overtake each other. */
+  async tick(id: string, step: LeakStep, done: boolean): Promise<void> {
+    await this.#api.patch(`/leak-hits/${id}`, { steps: { [step]: done } });
+    this.#changeHit(id, ({ stepsDone }) => ({
+      stepsDone: [...stepsDone.filter((other) => other !== step), ...(done ? [step] : [])],
+    }));
+  }
+
+  #changeAddress(id: string, change: Partial<MonitoredEmail>): void {
+    this.addresses.update((list) =>
+      list.map((item) => (item.id === id ? { ...item, ...change } : item)),
+    );
+  }
+
+  #changeHit(id: string, change: (hit: LeakHit) => Partial<LeakHit>): void {
+    this.hits.update((list) =>
+      list.map((hit) => (hit.id === id ? { ...hit, ...change(hit) } : hit)),
+    );
+  }
+
+  #replaceHits(addressId: string, hits: LeakHit[]): void {
+    this.hits.update((list) => [
+      ...list.filter((hit) => hit.monitoredEmailId !== addressId),
+      ...hits,
+    ]);
+  }
+}
