@@ -68,7 +68,7 @@ for (const [provider, credit, date] of [
       await giveLeaks(server, standIn, user, []);
       await openAs(user, '/leaks');
       await expect(front.getByText('No leaks found')).toBeVisible();
-      await expect(front.getByText('A check sees only known leaks')).toBeVisible();
+      await expect(front.getByText('A check cannot see')).toBeVisible();
       server.clock.advance(25 * 3_600_000);
       standIn.faults.search = Object.values(FAULTS[provider])[0];
       await press(front, 'Check now');

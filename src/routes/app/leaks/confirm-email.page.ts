@@ -1,4 +1,4 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
@@ -9,6 +9,7 @@ import { confirmCodeSchema } from '../../../shared/contracts/leaks.contract.ts';
 import { FormError } from '../components/form-error.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
+import { routeParam } from '../components/route-param.ts';
 import { TextField } from '../components/text-field.ts';
 import { TerminalNotice } from '../welcome/terminal-notice.ts';
 
@@ -57,26 +58,26 @@ export class ConfirmEmailPage {
   readonly #feedback = inject(Feedback);
   readonly #nav = inject(NavController);
 
-  readonly id = input.required<string>();
+  readonly #id = routeParam('id');
 
   protected readonly leaks = inject(LeaksState);
   protected readonly data = [this.leaks.addresses];
   protected readonly form = new Form({ initial: { code: '' }, schema: confirmCodeSchema });
   protected readonly address = computed(() =>
-    this.leaks.addresses.value()?.find(({ id }) => id === this.id()),
+    this.leaks.addresses.value()?.find(({ id }) => id === this.#id),
   );
   protected readonly hasCode = computed(() => Boolean(this.address()?.codeExpiresAt));
 
   protected async send(): Promise<void> {
     const sent = await this.#feedback.attempt(
-      () => this.leaks.sendCode(this.id()),
+      () => this.leaks.sendCode(this.#id),
       'leaks.confirm.resent',
     );
     if (sent) this.form.reset();
   }
 
   protected async confirm(): Promise<void> {
-    const done = await this.form.submit(({ code }) => this.leaks.confirm(this.id(), code));
+    const done = await this.form.submit(({ code }) => this.leaks.confirm(this.#id, code));
     if (done) await this.#nav.navigateBack('/leaks');
   }
 }

@@ -1,4 +1,4 @@
-import { Component, computed, effect, inject, input } from '@angular/core';
+import { Component, computed, effect, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
@@ -8,6 +8,7 @@ import { blamedDomain } from '../../../shared/rules/leak-blame.ts';
 import { RelatedClaims } from '../claims/related-claims.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
+import { routeParam } from '../components/route-param.ts';
 import { WhyNote } from '../components/why-note.ts';
 import { DataTypesPipe } from './data-types.pipe.ts';
 import { LeakBadges } from './leak-badges.ts';
@@ -35,13 +36,13 @@ import { ProviderCredit } from './provider-credit.ts';
 export class LeakPage {
   readonly #nav = inject(NavController);
 
-  readonly id = input.required<string>();
+  readonly #id = routeParam('id');
 
   protected readonly leaks = inject(LeaksState);
   protected readonly data = [this.leaks.hits, this.leaks.addresses];
   protected readonly blamedDomain = blamedDomain;
   protected readonly hit = computed(() =>
-    this.leaks.hits.value()?.find(({ id }) => id === this.id()),
+    this.leaks.hits.value()?.find(({ id }) => id === this.#id),
   );
   protected readonly address = computed(() =>
     this.leaks.addresses.value()?.find(({ id }) => id === this.hit()?.monitoredEmailId),
@@ -51,7 +52,7 @@ export class LeakPage {
     const isNew = computed(() => this.hit()?.seenByUser === false);
     effect(() => {
       // Offline, the leak stays marked as new until it is opened again.
-      if (isNew()) this.leaks.markSeen(this.id()).catch(() => undefined);
+      if (isNew()) this.leaks.markSeen(this.#id).catch(() => undefined);
     });
   }
 
