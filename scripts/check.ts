@@ -1,5 +1,6 @@
 import { build } from './build.ts';
 import { findChromium } from './chromium.ts';
+import { checkNativeProjects } from './phone/check.ts';
 import { run } from './run.ts';
 
 export async function lint(): Promise<void> {
@@ -18,6 +19,7 @@ export async function browserTests(args: string[]): Promise<void> {
 
 export async function everyCheck(): Promise<void> {
   await lint();
+  await checkNativeProjects();
   await build();
   await run('vitest', ['run'], { env: { TEST_DATABASE_URL: '' } });
   const hasPostgres = Boolean(process.env['TEST_DATABASE_URL']);

@@ -15,6 +15,7 @@
   </ion-refresher>
   }
   <div class="column stack loose body">
+    <ng-content select="[top]" />
     @if (failure(); as failure) {
     <app-empty-state
       [icon]="failureIcon"

@@ -27,7 +27,7 @@ import { Notice } from './notice.ts';
 
 /**
  * The frame of every screen. It loads `data` whenever the screen is shown, resumed, pulled or back
- * online, and draws the loading, error and offline states. Slots: `[actions]` and `[footer]`.
+ * online, and draws the loading, error and offline states. Slots: `[actions]`, `[top]`, `[footer]`.
  */
 @Component({
   selector: 'app-page',

@@ -5,13 +5,17 @@ import { flattenMessages, type MessageTree } from '../../../utils/messages.ts';
 import { fetchAsset } from '../fetch-asset.ts';
 import { Language } from '../language.ts';
 
+const FILES = ['requests', 'complaints'];
 const loaded = new Map<string, LetterTexts>();
 
-/** The texts of requests and follow-ups in one language. */
 export async function loadLetterTexts(language: string): Promise<LetterTexts> {
   const texts = loaded.get(language) ?? {
     language,
-    messages: flattenMessages([await fetchAsset<MessageTree>(`letters/${language}/requests.json`)]),
+    messages: flattenMessages(
+      await Promise.all(
+        FILES.map((file) => fetchAsset<MessageTree>(`letters/${language}/${file}.json`)),
+      ),
+    ),
   };
   loaded.set(language, texts);
   return texts;

@@ -1,0 +1,66 @@
+import { Component, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { CompaniesState } from '../../../../services/app/companies/companies.state.ts';
+import { Form } from '../../../../services/app/form.ts';
+import { customCompanySchema } from '../../../../shared/contracts/companies.contract.ts';
+import { FormError } from '../../components/form-error.ts';
+import { Page } from '../../components/page.ts';
+import { routeParam } from '../../components/route-param.ts';
+import { TextField } from '../../components/text-field.ts';
+
+@Component({
+  selector: 'app-add-company-page',
+  imports: [FormError, IonButton, Page, TextField, TranslocoPipe],
+  template: `
+    <app-page back="/requests/new" [heading]="'search.add' | transloco">
+      <form id="add-company" class="stack" novalidate (submit)="$event.preventDefault(); add()">
+        <p class="soft">{{ 'search.addIntro' | transloco }}</p>
+        <app-text-field [field]="form.fields.name" [label]="'search.name' | transloco" />
+        <app-text-field
+          kind="email"
+          [field]="form.fields.privacyEmail"
+          [label]="'contact.email' | transloco"
+        />
+        <app-text-field
+          kind="url"
+          [field]="form.fields.formUrl"
+          [label]="'contact.formUrl' | transloco"
+        />
+        <app-text-field
+          kind="multiline"
+          [field]="form.fields.address"
+          [label]="'contact.address' | transloco"
+          [hint]="'contact.addressHint' | transloco"
+        />
+      </form>
+      <app-form-error footer [message]="form.error()" />
+      <ion-button footer type="submit" form="add-company" [attr.aria-busy]="form.busy()">
+        {{ 'search.addAndWrite' | transloco }}
+      </ion-button>
+    </app-page>
+  `,
+})
+export class AddCompanyPage {
+  readonly #companies = inject(CompaniesState);
+  readonly #nav = inject(NavController);
+  readonly #name = routeParam('q');
+
+  protected readonly form = new Form({
+    keepAs: `add-company:${this.#name}`,
+    initial: { name: this.#name, privacyEmail: '', formUrl: '', address: '' },
+    schema: customCompanySchema,
+  });
+
+  protected async add(): Promise<void> {
+    await this.form.submit(async (input) => {
+      const { id } = await this.#companies.add(input);
+      await this.#nav.navigateForward(['/requests/new', id], {
+        replaceUrl: true,
+        queryParams: { q: null },
+        queryParamsHandling: 'merge',
+      });
+    });
+  }
+}

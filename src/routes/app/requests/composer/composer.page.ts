@@ -1,0 +1,102 @@
+import { Component, computed, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { AccountState } from '../../../../services/app/account/account.state.ts';
+import { CompaniesState } from '../../../../services/app/companies/companies.state.ts';
+import { DeviceBrowser } from '../../../../services/app/device/browser.ts';
+import { DeviceStorage } from '../../../../services/app/device/storage.ts';
+import { LetterSender } from '../../../../services/app/letters/letter-sender.ts';
+import { letterLanguageOptions } from '../../../../services/app/letters/letter-texts.ts';
+import { Composer } from '../../../../services/app/requests/composer.ts';
+import {
+  compositionForCompany,
+  compositionForDraft,
+} from '../../../../services/app/requests/composition.ts';
+import { KnownIdentifiers } from '../../../../services/app/requests/known-identifiers.ts';
+import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
+import { requestPath, RequestsState } from '../../../../services/app/requests/requests.state.ts';
+import { channelsFor, destinationOf, type Channel } from '../../../../shared/rules/channels.ts';
+import { CompanyLabel } from '../../components/company-label.ts';
+import { FormError } from '../../components/form-error.ts';
+import { LetterPreview } from '../../components/letter-preview.ts';
+import { Notice } from '../../components/notice.ts';
+import { Page } from '../../components/page.ts';
+import { routeParam } from '../../components/route-param.ts';
+import { SelectField } from '../../components/select-field.ts';
+import { TextField } from '../../components/text-field.ts';
+import { DemandFields } from './demand-fields.ts';
+import { IdentifierFields } from './identifier-fields.ts';
+
+/** Writes a new request to the company `companyId`, or changes the draft `id`. */
+@Component({
+  selector: 'app-composer-page',
+  imports: [
+    CompanyLabel,
+    DemandFields,
+    FormError,
+    IdentifierFields,
+    IonButton,
+    LetterPreview,
+    Notice,
+    Page,
+    SelectField,
+    TextField,
+    TranslocoPipe,
+  ],
+  templateUrl: './composer.page.html',
+})
+export class ComposerPage {
+  readonly #account = inject(AccountState);
+  readonly #known = inject(KnownIdentifiers);
+  readonly #nav = inject(NavController);
+  readonly #papers = inject(RequestPapers);
+  readonly #requests = inject(RequestsState);
+  readonly #sender = inject(LetterSender);
+  readonly #storage = inject(DeviceStorage);
+  readonly #companyId = routeParam('companyId');
+  readonly #company = inject(CompaniesState).one(this.#companyId);
+  readonly #wishes = {
+    type: routeParam('type'),
+    brand: routeParam('brand'),
+    leak: routeParam('leak'),
+  };
+
+  protected readonly browser = inject(DeviceBrowser);
+  protected readonly destinationOf = destinationOf;
+  protected readonly languages = letterLanguageOptions();
+  protected readonly draftId = routeParam('id');
+  readonly #draft = this.#requests.one(this.draftId);
+  protected readonly source = this.draftId ? this.#draft : this.#company;
+  protected readonly back = this.draftId ? `${requestPath(this.draftId)}/send` : '/requests/new';
+
+  protected readonly composer = new Composer(
+    `composer:${this.draftId || this.#companyId}:${this.#wishes.type}`,
+    computed(() => {
+      const [draft, company] = [this.#draft.value(), this.#company.value()];
+      if (!company) return draft && compositionForDraft(draft);
+      const identifiers = this.#known.startWith(company.identifiers);
+      return compositionForCompany(company, this.#wishes, this.#account.current(), identifiers);
+    }),
+  );
+  protected readonly form = this.composer.form;
+  protected readonly unreachable = computed(() => {
+    const recipient = this.composer.composition()?.recipient;
+    return recipient !== undefined && channelsFor(recipient).length === 0;
+  });
+
+  /** Saves the draft and shows its ways of sending. With a channel, that way opens at once. */
+  protected async save(channel?: Channel): Promise<void> {
+    const draft = await this.composer.save((request, force) =>
+      this.draftId
+        ? this.#requests.change(this.draftId, request, force)
+        : this.#requests.create(request, force),
+    );
+    if (!draft) return;
+    await Promise.all([
+      channel && this.#sender.handOver(this.#papers.draft(draft), channel),
+      this.#storage.remove('form:company-search'),
+      this.#nav.navigateRoot(`${requestPath(draft.id)}/send`, { replaceUrl: true }),
+    ]);
+  }
+}

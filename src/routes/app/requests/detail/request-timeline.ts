@@ -1,0 +1,54 @@
+import { Component, computed, inject, input, signal } from '@angular/core';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { Feedback } from '../../../../services/app/feedback.ts';
+import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
+import { RequestsState } from '../../../../services/app/requests/requests.state.ts';
+import type { Letter } from '../../../../shared/contracts/letter.contract.ts';
+import type {
+  RequestDetail,
+  RequestEvent,
+} from '../../../../shared/contracts/requests.contract.ts';
+import { followUpLetter } from '../../../../shared/letters/follow-up-letter.ts';
+import type { LetterTexts } from '../../../../shared/letters/letter-texts.ts';
+import { destinationOf } from '../../../../shared/rules/channels.ts';
+import { undoableStep } from '../../../../shared/rules/request-moves.ts';
+import { DayPipe } from '../../components/day.pipe.ts';
+import { LetterPreview } from '../../components/letter-preview.ts';
+
+@Component({
+  selector: 'app-request-timeline',
+  imports: [DayPipe, LetterPreview, TranslocoPipe],
+  host: { class: 'stack tight' },
+  templateUrl: './request-timeline.html',
+  styleUrl: './request-timeline.css',
+})
+export class RequestTimeline {
+  readonly request = input.required<RequestDetail>();
+
+  readonly #feedback = inject(Feedback);
+  readonly #papers = inject(RequestPapers);
+  readonly #requests = inject(RequestsState);
+
+  protected readonly destinationOf = destinationOf;
+  protected readonly undoable = computed(() => undoableStep(this.request().timeline));
+  protected readonly reading = signal<string | undefined>(undefined);
+
+  protected readonly render = (texts: LetterTexts): Letter => {
+    const request = this.request();
+    const event = request.timeline.find(({ id }) => id === this.reading());
+    return event?.type === 'follow_up'
+      ? followUpLetter(texts, { ...request, sender: event.sender }, event.facts)
+      : request.letter;
+  };
+
+  protected async undo({ id }: RequestEvent): Promise<void> {
+    await this.#feedback.attempt(
+      () => this.#requests.record(this.request().id, 'undo', { eventId: id }),
+      'timeline.undone',
+    );
+  }
+
+  protected async savePdf(event: RequestEvent): Promise<void> {
+    await this.#feedback.attempt(() => this.#papers.saveSentLetter(this.request(), event));
+  }
+}

@@ -1,0 +1,125 @@
+import {
+  Component,
+  computed,
+  effect,
+  inject,
+  linkedSignal,
+  signal,
+  untracked,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { IonInfiniteScroll } from '@ionic/angular/ion-infinite-scroll';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { compassOutline, documentTextOutline, flagOutline } from 'ionicons/icons';
+import { AccountState } from '../../../../services/app/account/account.state.ts';
+import { RequestsState } from '../../../../services/app/requests/requests.state.ts';
+import type { RequestItem } from '../../../../shared/contracts/requests.contract.ts';
+import { canEscalate } from '../../../../shared/rules/request-moves.ts';
+import { byUrgency, isIn, type Tally } from '../../../../shared/rules/request-overview.ts';
+import { termOf, wordsOf } from '../../../../utils/words.ts';
+import { EmptyState } from '../../components/empty-state.ts';
+import { Page } from '../../components/page.ts';
+import { SearchBox } from '../../components/search-box.ts';
+import { ReminderBanner } from '../../device/reminder-banner.ts';
+import { RequestRow } from './request-row.ts';
+import { RequestTallies } from './request-tallies.ts';
+
+const ROWS_AT_ONCE = 20;
+const SEARCH_FROM = 8;
+const PREFETCHED_DRAFTS = 5;
+
+function searchableText({ brand, companyName, companyDomain, reference }: RequestItem): string {
+  return termOf(wordsOf([brand, companyName, companyDomain, reference].join(' ')));
+}
+
+@Component({
+  selector: 'app-request-list-page',
+  imports: [
+    ReminderBanner,
+    EmptyState,
+    IonButton,
+    IonIcon,
+    IonInfiniteScroll,
+    Page,
+    RequestRow,
+    RequestTallies,
+    RouterLink,
+    SearchBox,
+    TranslocoPipe,
+  ],
+  templateUrl: './request-list.page.html',
+  // Ionic ignores an infinite scroll that has no height.
+  styles: 'ion-infinite-scroll { height: 1px; }',
+})
+export class RequestListPage {
+  readonly #account = inject(AccountState);
+  readonly #nav = inject(NavController);
+  readonly #requests = inject(RequestsState);
+
+  protected readonly icons = {
+    empty: documentTextOutline,
+    discover: compassOutline,
+    complaints: flagOutline,
+  };
+  protected readonly list = this.#requests.list;
+  protected readonly text = signal('');
+  protected readonly filter = signal<Tally | undefined>(undefined);
+  // Read anew with every answer, as the app may have been left open overnight.
+  protected readonly today = computed(() => (this.list.value(), this.#account.today()));
+
+  readonly #sorted = computed(() => byUrgency(this.list.value() ?? [], this.today()));
+  readonly #matching = computed(() => {
+    const filter = this.filter();
+    const text = termOf(wordsOf(this.text()));
+    return this.#sorted().filter(
+      (request) =>
+        (!filter || isIn(filter, request)) && (!text || searchableText(request).includes(text)),
+    );
+  });
+  readonly #limit = linkedSignal({
+    source: () => [this.text(), this.filter()],
+    computation: () => ROWS_AT_ONCE,
+  });
+
+  protected readonly searchable = computed(
+    () => this.#sorted().length >= SEARCH_FROM || this.text() !== '',
+  );
+  protected readonly hasSent = computed(() => this.#sorted().some(({ sentAt }) => sentAt));
+  protected readonly mayHaveComplaints = computed(() =>
+    this.#sorted().some(
+      (request) => canEscalate(request) || ['escalated', 'closed'].includes(request.status),
+    ),
+  );
+  protected readonly groups = computed(() => {
+    const totals = Map.groupBy(this.#matching(), ({ status }) => status);
+    const shown = Map.groupBy(this.#matching().slice(0, this.#limit()), ({ status }) => status);
+    return [...shown].map(([status, requests]) => ({
+      status,
+      requests,
+      total: totals.get(status)?.length,
+    }));
+  });
+
+  constructor() {
+    // So that the newest drafts can be read and copied offline.
+    effect(() => {
+      const drafts = this.#sorted().filter(({ status }) => status === 'draft');
+      for (const { id } of drafts.slice(0, PREFETCHED_DRAFTS)) {
+        const query = this.#requests.one(id);
+        untracked(() => void (query.value() ?? query.refresh()));
+      }
+    });
+  }
+
+  protected async compose(): Promise<void> {
+    await this.#nav.navigateForward('/requests/new');
+  }
+
+  protected showMore(scroll: IonInfiniteScroll): void {
+    this.#limit.update((limit) => limit + ROWS_AT_ONCE);
+    void scroll.complete();
+  }
+}

@@ -1,0 +1,42 @@
+import { formatDay } from '../../utils/format.ts';
+import type { IdentifierKind, NeededIdentifier } from '../contracts/companies.contract.ts';
+import { daySchema } from '../contracts/fields.ts';
+import { textOf, type LetterTexts } from '../letters/letter-texts.ts';
+
+/** One line of "how they know you". */
+export interface Identifier extends NeededIdentifier {
+  value: string;
+}
+
+/** What is the same at every company, and so is typed only once. */
+export const PERSONAL_KINDS = ['address', 'birthdate', 'phone'] as const;
+
+export function freeIdentifier(value: string): Identifier {
+  return { kind: 'other', label: null, required: false, value };
+}
+
+/** The user's address and what the company needs. What it merely accepts starts empty. */
+export function startingIdentifiers(
+  needs: readonly NeededIdentifier[],
+  known: Partial<Record<IdentifierKind, string | null>>,
+): Identifier[] {
+  const others = needs.filter(({ kind }) => kind !== 'email');
+  return [
+    { kind: 'email', label: null, required: false, value: known.email ?? '' },
+    ...others.map((need) => ({ ...need, value: (need.required && known[need.kind]) || '' })),
+  ];
+}
+
+function lineOf(texts: LetterTexts, { kind, label, value }: Identifier): string {
+  const name = kind === 'other' || kind === 'email' ? label : textOf(texts, `identifier.${kind}`);
+  const isDay = kind === 'birthdate' && daySchema.safeParse(value).success;
+  const text = isDay ? formatDay(texts.language, value) : value.trim().replace(/\s*\n\s*/g, ', ');
+  return name ? textOf(texts, 'identifier.line', { label: name, value: text }) : text;
+}
+
+/** The filled-in identifiers as the letter lists them, labelled in its language. */
+export function identifierLines(texts: LetterTexts, identifiers: readonly Identifier[]): string[] {
+  return identifiers
+    .filter(({ value }) => value.trim())
+    .map((identifier) => lineOf(texts, identifier));
+}
