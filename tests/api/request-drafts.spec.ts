@@ -85,6 +85,17 @@ describe('a new draft', () => {
     );
   });
 
+  it("keeps a catalogue company's slug, domain and brand", async () => {
+    const [found] = await ok(user.get('/companies?q=facebook'));
+    const request = await sentRequest(user, { companyId: found.id });
+    expect(request).toMatchObject({
+      companySlug: found.slug,
+      companyDomain: found.domain,
+      brand: 'Facebook',
+      recipient: { name: found.name, country: 'IE' },
+    });
+  });
+
   it('is made once however often the call is repeated', async () => {
     const post = () => ok(user.post('/requests', body, { 'idempotency-key': 'one' }));
     const [first, second] = await Promise.all([post(), post()]);

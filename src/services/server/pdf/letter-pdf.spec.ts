@@ -55,3 +55,8 @@ it('runs on to further pages and loses nothing', async () => {
   expect(text.match(/Line \d+/g)).toEqual(lines);
   expect(text).toMatch(/Yours faithfully, Anna Example$/);
 });
+
+it('wraps a word that is longer than a line, and keeps all of it', async () => {
+  const note = 'w'.repeat(2000);
+  expect((await pdfText(await pdfFor({ note }))).replaceAll(' ', '')).toContain(`:${note}You`);
+});

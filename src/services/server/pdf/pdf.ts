@@ -50,6 +50,11 @@ export function createPdf({ title, language }: { title: string; language: string
   return { doc, root };
 }
 
+/** pdfkit's time to wrap an unbroken run of characters grows with the square of its length. */
+function drawable(text: string): string {
+  return text.replaceAll('\t', ' ').replace(/\S{200}(?=\S)/gu, '$&\n');
+}
+
 /** Writes one tagged element, below the last unless it is placed. */
 export function writeText(
   { doc, root }: Pdf,
@@ -60,7 +65,7 @@ export function writeText(
   const { width = doc.page.width - MARGINS.right - x, lineGap = 1.5 } = placing;
   doc.font(tag.startsWith('H') ? 'bold' : 'regular').fontSize(size);
   const element = doc.struct(tag, {}, () => {
-    doc.text(text.replaceAll('\t', ' '), x, y ?? doc.y, { width, lineGap });
+    doc.text(drawable(text), x, y ?? doc.y, { width, lineGap });
   });
   parent.add(element);
   element.end();

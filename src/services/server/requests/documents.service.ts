@@ -7,6 +7,7 @@ import { HOUR, MINUTE } from '../../../utils/instant.ts';
 import { todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
 import { Failure, found } from '../failure.ts';
+import { spend } from '../limits.ts';
 import { letterPdf } from '../pdf/letter-pdf.ts';
 import { translate } from '../texts.ts';
 import { detailOf, getRequest } from './requests.service.ts';
@@ -15,20 +16,31 @@ import { followUpEvent } from './step-events.ts';
 
 const ALARM_HOUR = 9;
 
+/** Drawing one holds up every other call for a moment. */
+const PDFS_PER_MINUTE = 30;
+
 export interface Download {
   fileName: string;
   mimeType: string;
   content: Buffer | string;
 }
 
-async function pdfOf(letter: Letter, reference: string, day: Day): Promise<Download> {
+async function pdfOf(
+  ctx: Context,
+  user: User,
+  { letter, day }: { letter: Letter; day: Day },
+  reference: string,
+): Promise<Download> {
+  const max = Math.ceil(PDFS_PER_MINUTE * ctx.settings.RATE_LIMIT_FACTOR);
+  const limit = { key: ['letter-pdf', user.id], userId: user.id, max, windowMs: MINUTE };
+  await ctx.db.asUser(user.id, (trx) => spend(ctx, trx, limit));
   const content = await letterPdf(letter);
   return { fileName: `${reference}-${day}.pdf`, mimeType: 'application/pdf', content };
 }
 
 export async function requestPdf(ctx: Context, user: User, id: string): Promise<Download> {
   const { letter, reference, letterDate } = await getRequest(ctx, user, id);
-  return pdfOf(letter, reference, letterDate);
+  return pdfOf(ctx, user, { letter, day: letterDate }, reference);
 }
 
 export async function eventPdf(
@@ -38,8 +50,8 @@ export async function eventPdf(
 ): Promise<Download> {
   const { request, timeline } = await readDossier(ctx.db.sql, user, id);
   const letters = timeline.filter((event) => 'letter' in event);
-  const { letter, day } = found(letters.find((event) => event.id === eventId));
-  return pdfOf(letter, request.reference, day);
+  const sent = found(letters.find((event) => event.id === eventId));
+  return pdfOf(ctx, user, sent, request.reference);
 }
 
 /** A follow-up to print, before it is marked as sent. */
@@ -51,8 +63,8 @@ export async function followUpPdf(
 ): Promise<Download> {
   const dossier = await readDossier(ctx.db.sql, user, id);
   const step = { ...dossier, id, user, today: todayOf(ctx, user) };
-  const { letter, day } = followUpEvent(step, detailOf(ctx, user, dossier), followUp);
-  return pdfOf(letter, dossier.request.reference, day);
+  const unsent = followUpEvent(step, detailOf(ctx, user, dossier), followUp);
+  return pdfOf(ctx, user, unsent, dossier.request.reference);
 }
 
 /** One all-day event. Its id stays and its sequence rises, so a new file replaces the old event. */
