@@ -1,0 +1,108 @@
+import {
+  exhibitLabel,
+  timelineOf,
+  type Exhibit,
+} from '../../../../shared/letters/complaint-exhibits.ts';
+import {
+  complaintLetter,
+  type ComplaintContent,
+} from '../../../../shared/letters/complaint-letter.ts';
+import { textOf, type LetterTexts } from '../../../../shared/letters/letter-texts.ts';
+import { writeLetter } from '../../pdf/letter-pdf.ts';
+import {
+  createPdf,
+  finishPdf,
+  MARGINS,
+  MM,
+  writeBlock,
+  writeText,
+  type Pdf,
+} from '../../pdf/pdf.ts';
+
+/** An attachment that is ready to go in: a JPEG, or a PDF of nothing but its pages. */
+export interface ExhibitFile {
+  kind: 'picture' | 'pdf';
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface Bundle {
+  texts: LetterTexts;
+  content: ComplaintContent;
+  exhibits: Exhibit[];
+  /** By the exhibit's id. */
+  files: Map<string, ExhibitFile>;
+}
+
+/** Above the margin, so that a letter stands below it as it was sent. */
+const LABEL_TOP = 12 * MM;
+
+function writeAnnex(
+  pdf: Pdf,
+  { texts, content, exhibits }: Bundle,
+  pages: Map<string, number>,
+): void {
+  const index = exhibits.map((exhibit) => {
+    const label = exhibitLabel(texts, exhibit);
+    const page = pages.get(exhibit.id);
+    return page ? textOf(texts, 'complaint.exhibit.indexed', { label, page }) : label;
+  });
+  const timeline = timelineOf(texts, content.facts, exhibits);
+  pdf.doc.addPage();
+  for (const [name, items] of Object.entries({ timeline, index })) {
+    const text = textOf(texts, `complaint.heading.${name}`);
+    writeBlock(pdf, { kind: 'heading', text });
+    pdf.doc.outline.addItem(text);
+    writeBlock(pdf, { kind: 'list', items });
+  }
+}
+
+function writePicture({ doc, root }: Pdf, { buffer }: ExhibitFile['bytes'], alt: string): void {
+  const width = doc.page.width - MARGINS.left - MARGINS.right;
+  const figure = doc.struct('Figure', { alt }, () => {
+    doc.image(Buffer.from(buffer), MARGINS.left, doc.y, {
+      fit: [width, doc.page.maxY() - doc.y],
+      align: 'center',
+    });
+  });
+  root.add(figure);
+  figure.end();
+}
+
+/** An attached PDF gets a cover sheet here, so that its own pages stay untouched. */
+function writeExhibit(pdf: Pdf, { texts, files }: Bundle, exhibit: Exhibit): void {
+  const label = exhibitLabel(texts, exhibit);
+  const file = files.get(exhibit.id);
+  const isCover = file?.kind === 'pdf';
+  pdf.doc.outline.addItem(label);
+  writeText(pdf, 'H1', label, isCover ? { y: 110 * MM, size: 16 } : { y: LABEL_TOP, size: 11 });
+  if ('letter' in exhibit) writeLetter(pdf, exhibit.letter);
+  if ('note' in exhibit) writeBlock(pdf, { kind: 'quote', text: exhibit.note });
+  if (file?.kind === 'picture') writePicture(pdf, file.bytes, label);
+}
+
+/**
+ * Draws all but the pages of attached PDFs, whose number is in `attachedPages`. The index names
+ * `indexed` as the exhibits' pages; `starts` tells where they came to stand.
+ */
+export async function drawBundle(
+  bundle: Bundle,
+  attachedPages: Map<string, number>,
+  indexed: Map<string, number>,
+): Promise<{ bytes: Buffer; starts: Map<string, number> }> {
+  const letter = complaintLetter(bundle.texts, bundle.content);
+  const pdf = createPdf({ title: letter.subject, language: letter.language });
+  let page = 1;
+  pdf.doc.on('pageAdded', () => (page += 1));
+  pdf.doc.outline.addItem(letter.subject);
+  writeLetter(pdf, letter);
+  writeAnnex(pdf, bundle, indexed);
+
+  const starts = new Map<string, number>();
+  for (const exhibit of bundle.exhibits.filter(({ separate }) => !separate)) {
+    pdf.doc.addPage();
+    starts.set(exhibit.id, page);
+    writeExhibit(pdf, bundle, exhibit);
+    page += attachedPages.get(exhibit.id) ?? 0;
+  }
+  return { bytes: await finishPdf(pdf), starts };
+}
