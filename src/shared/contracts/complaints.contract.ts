@@ -15,14 +15,15 @@ const wishes = z.object({
   language: z.optional(languageSchema),
   /** For this complaint alone. The profile's unless given. */
   address: z.nullish(paragraphs(0, 300)),
-  /** The ids of exhibits to leave out. */
-  excluded: z.optional(z.array(idSchema).check(z.maxLength(200))),
 });
 
 export const newComplaintSchema = z.extend(wishes, { requestId: idSchema });
 export type NewComplaint = z.infer<typeof newComplaintSchema>;
 
-export const complaintChangeSchema = z.partial(wishes);
+export const complaintChangeSchema = z.extend(z.partial(wishes), {
+  /** Takes exhibits in or leaves them out, by id. */
+  include: z.optional(z.record(idSchema, z.boolean())),
+});
 export type ComplaintChange = z.infer<typeof complaintChangeSchema>;
 
 const caseNumber = z.nullish(line(0, 100));

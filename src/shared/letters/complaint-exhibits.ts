@@ -6,16 +6,19 @@ export type Exhibit = Evidence & { number: number; separate: boolean };
 
 export interface EvidenceChoice {
   facts: ComplaintFacts;
-  /** Ids that the user left out. */
-  excluded: string[];
+  /** What the user took in or left out, by id. */
+  include: Record<string, boolean>;
   /** Ids of files that cannot go into the PDF. */
   separate: string[];
 }
 
-/** The request itself is always the first: several authorities turn down a complaint without it. */
-export function exhibitsOf({ facts, excluded, separate }: EvidenceChoice): Exhibit[] {
+/**
+ * The request is always the first: several authorities turn down a complaint without it. A note
+ * on a reply was written for the user's own records, so it goes in only when they ask.
+ */
+export function exhibitsOf({ facts, include, separate }: EvidenceChoice): Exhibit[] {
   return facts.evidence
-    .filter(({ id, kind }) => kind === 'request' || !excluded.includes(id))
+    .filter(({ id, kind }) => kind === 'request' || (include[id] ?? kind !== 'reply'))
     .map((item, index) => ({ ...item, number: index + 1, separate: separate.includes(item.id) }));
 }
 

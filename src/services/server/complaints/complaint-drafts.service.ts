@@ -95,7 +95,7 @@ export async function createComplaint(
       address: ownAddress(input),
       sender: complainant(user, ownAddress(input)),
       facts: await gatherFacts(trx, user, id, request, todayOf(ctx, user)),
-      excluded: input.excluded ?? [],
+      include: {},
       separate: [],
       steps: [],
       remindedFor: null,
@@ -117,9 +117,11 @@ export async function changeComplaint(
       ...(await addressing(trx, user, change, draft)),
       description: change.description ?? draft.description,
       address: change.address === undefined ? draft.address : ownAddress(change),
-      excluded: change.excluded ?? draft.excluded,
     });
-    await saveComplaint(trx, user, complaint);
+    const choices = Object.entries({ ...draft.include, ...change.include }).filter(([key]) =>
+      complaint.facts.evidence.some((evidence) => evidence.id === key),
+    );
+    await saveComplaint(trx, user, { ...complaint, include: Object.fromEntries(choices) });
   });
   return getComplaint(ctx, user, id);
 }
