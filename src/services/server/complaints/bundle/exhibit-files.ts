@@ -33,7 +33,7 @@ async function prepare(
   if (mimeType === 'application/pdf') {
     return { kind: 'pdf', bytes: await runWorker('exhibit', bytes, [bytes], PER_FILE) };
   }
-  const picture = await sharp(bytes)
+  const picture = await sharp(bytes, { autoOrient: true, failOn: 'error' })
     .timeout({ seconds: PER_FILE.milliseconds / SECOND })
     .resize({ width: PICTURE_WIDTH, withoutEnlargement: true })
     .flatten({ background: 'white' })
