@@ -4,19 +4,14 @@ import { letterText } from '../../../shared/letters/letter.ts';
 import { requestLetter } from '../../../shared/letters/request-letter.ts';
 import { recipientOf, withContact } from '../../../shared/rules/recipient.ts';
 import { currentAttempt } from '../../../shared/rules/request-progress.ts';
+import { senderOf } from '../../../shared/rules/sender.ts';
 import { todayOf, type User } from '../account/user.ts';
 import { getCompanies } from '../companies/companies.service.ts';
 import type { Context } from '../context.ts';
 import type { Sql } from '../database/database.ts';
 import { letterTextsOf } from '../letter-texts.ts';
 import { readDossier, readRequests } from './requests.store.ts';
-import {
-  itemOf,
-  senderOf,
-  type Content,
-  type Dossier,
-  type StoredRequest,
-} from './stored-request.ts';
+import { itemOf, type Content, type Dossier, type StoredRequest } from './stored-request.ts';
 
 /** Newest first. */
 export async function listRequests(
@@ -48,7 +43,7 @@ export function detailOf(ctx: Context, user: User, { request, timeline }: Dossie
   const facts = {
     ...itemOf(request),
     ...request.content,
-    sender: sent?.sender ?? senderOf(user),
+    sender: sent?.sender ?? senderOf(user.profile),
     letterDate: sent?.day ?? todayOf(ctx, user),
   };
   const letter = sent?.letter ?? requestLetter(letterTextsOf(facts.language), facts);

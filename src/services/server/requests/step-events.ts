@@ -14,6 +14,7 @@ import { checklistFor } from '../../../shared/rules/checklist.ts';
 import { isLegallyLate, presumedReceipt } from '../../../shared/rules/deadlines.ts';
 import { followUpFacts, followUpsFor } from '../../../shared/rules/follow-ups.ts';
 import { pausedDaysFor } from '../../../shared/rules/request-progress.ts';
+import { senderOf } from '../../../shared/rules/sender.ts';
 import type { Day } from '../../../utils/day.ts';
 import { formatDay } from '../../../utils/format.ts';
 import type { User } from '../account/user.ts';
@@ -21,7 +22,7 @@ import { Failure, invalidField } from '../failure.ts';
 import { letterTextsOf } from '../letter-texts.ts';
 import { holidaysIn } from './holidays.ts';
 import { addressedTo } from './requests.service.ts';
-import { senderOf, type Dossier, type StoredEvent } from './stored-request.ts';
+import type { Dossier, StoredEvent } from './stored-request.ts';
 
 /** Article 99(2). */
 const GDPR_APPLIES_FROM = '2018-05-25';
@@ -63,7 +64,7 @@ export function sentEvent(step: Step, sending: Sending, company?: Company): Stor
   const receivedAt = sending.receivedAt
     ? dayOf(step, 'receivedAt', sending.receivedAt, day)
     : presumedReceipt(day, channel, holidaysIn(recipient.country));
-  const sender = senderOf(user);
+  const sender = senderOf(user.profile);
   const facts = { ...content, reference: request.reference, sender, letterDate: day };
   const letter = requestLetter(letterTextsOf(language), facts);
   return { id, type: 'sent', day, channel, receivedAt, recipient, sender, letter, content };
@@ -111,7 +112,7 @@ export function followUpEvent(
   if (!followUpsFor(detail).includes(kind)) throw new Failure(409, 'step_not_allowed');
   const day = dayOf(step, 'sentAt', sentAt, detail.sentAt);
   const facts = followUpFacts(detail, { kind, date: day, note });
-  const sender = senderOf(step.user);
+  const sender = senderOf(step.user.profile);
   return {
     id: step.id,
     type: 'follow_up',

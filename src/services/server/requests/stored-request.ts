@@ -4,10 +4,8 @@ import type {
   RequestEvent,
   RequestItem,
   RequestProgress,
-  Sender,
 } from '../../../shared/contracts/requests.contract.ts';
 import type { Day } from '../../../utils/day.ts';
-import { completeProfile, type User } from '../account/user.ts';
 
 /** What the user asks, and of whom. */
 export type Content = Pick<
@@ -67,9 +65,4 @@ export function itemOf({
     createdAt,
     ...progress,
   };
-}
-
-export function senderOf(user: User): Sender {
-  const { fullName, email, address } = completeProfile(user);
-  return { fullName, email, address };
 }
