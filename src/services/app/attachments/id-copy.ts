@@ -3,7 +3,7 @@ import { penFor } from './pictures.ts';
 
 export const ID_COPY_PIXELS = 3_000_000;
 
-const STAMP_ROWS = [0.2, 0.5, 0.8];
+const STAMP_ROWS = [0.3, 0.72];
 const STAMP_TILT = -0.14;
 
 export interface IdCopy {
@@ -12,7 +12,7 @@ export interface IdCopy {
   stamp: string[];
 }
 
-/** Across the whole picture, so that it cannot be cropped off; light on dark, dark on light. */
+/** Across the whole picture, so that it cannot be cropped off, and faint enough to read through. */
 function drawStamp(pen: CanvasRenderingContext2D, lines: string[]): void {
   const { width, height } = pen.canvas;
   const size = Math.min(width, height) / 15;
@@ -20,8 +20,8 @@ function drawStamp(pen: CanvasRenderingContext2D, lines: string[]): void {
   pen.textAlign = 'center';
   pen.lineJoin = 'round';
   pen.lineWidth = size / 10;
-  pen.strokeStyle = 'rgb(255 255 255 / 45%)';
-  pen.fillStyle = 'rgb(176 34 28 / 55%)';
+  pen.strokeStyle = 'rgb(255 255 255 / 30%)';
+  pen.fillStyle = 'rgb(176 34 28 / 45%)';
   for (const row of STAMP_ROWS) {
     pen.translate(width / 2, height * row);
     pen.rotate(STAMP_TILT * Math.min(1, height / width));
@@ -38,6 +38,7 @@ export function drawIdCopy(canvas: HTMLCanvasElement, { photo, boxes, stamp }: I
   const { width, height } = photo;
   const pen = penFor(Object.assign(canvas, { width, height }));
   pen.drawImage(photo, 0, 0);
+  drawStamp(pen, stamp);
   pen.fillStyle = 'black';
   for (const box of boxes) {
     pen.fillRect(
@@ -47,5 +48,4 @@ export function drawIdCopy(canvas: HTMLCanvasElement, { photo, boxes, stamp }: I
       Math.ceil(box.height * height) + 1,
     );
   }
-  drawStamp(pen, stamp);
 }

@@ -53,7 +53,9 @@ export async function receiveFile(
       sizeBytes += bytes.length;
       if (sizeBytes > MAX_FILE_BYTES) throw fileTooLarge();
       hash.update(bytes);
-      yield bytes;
+      // In small pieces, as sealing copies what it is given.
+      for (let at = 0; at < bytes.length; at += READ_BYTES)
+        yield bytes.subarray(at, at + READ_BYTES);
     }
   }
 

@@ -3,7 +3,6 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {
   ATTACHMENT_TYPES,
-  MAX_FILE_BYTES,
   MAX_PIXELS,
   type AttachmentType,
 } from '../../../shared/contracts/attachments.contract.ts';
@@ -11,11 +10,9 @@ import type { User } from '../account/user.ts';
 import type { Core } from '../core.ts';
 import { Failure, invalidField } from '../failure.ts';
 import { receiveFile, type IncomingFile } from './incoming-file.ts';
+import { stripJpeg, stripPng } from './strip-metadata.ts';
 
-const JPEG_QUALITY = 90;
-const SHRINK_STEP = 0.8;
-
-// A decoded picture is the largest thing that the server holds in memory.
+// Only here is a whole file in memory.
 const oneAtATime = pLimit(1);
 sharp.cache(false);
 
@@ -28,31 +25,27 @@ export async function typeOf(file: IncomingFile): Promise<AttachmentType> {
   return type;
 }
 
-/** sharp writes no metadata unless asked. Should the result outgrow the limit, it is scaled down. */
-async function redraw(original: Buffer): Promise<Buffer> {
-  const { autoOrient, format } = await sharp(original, { limitInputPixels: false }).metadata();
-  if (autoOrient.width * autoOrient.height > MAX_PIXELS) {
+async function strip(original: Buffer): Promise<Buffer[]> {
+  const picture = sharp(original, { limitInputPixels: false, failOn: 'error' });
+  const { width, height, format, orientation = 1 } = await picture.metadata();
+  if (width * height > MAX_PIXELS) {
     throw invalidField('file', 'picture_too_large', { max: MAX_PIXELS / 1e6 });
   }
-  for (let { width } = autoOrient; ; width = Math.ceil(width * SHRINK_STEP)) {
-    const upright = sharp(original, { autoOrient: true, failOn: 'error' }).resize({ width });
-    // Optimised coding would hold the whole picture in memory a second time.
-    const encoder =
-      format === 'png'
-        ? upright.png({ adaptiveFiltering: true })
-        : upright.jpeg({ quality: JPEG_QUALITY, optimiseCoding: false });
-    const picture = await encoder.toBuffer();
-    if (picture.length <= MAX_FILE_BYTES) return picture;
-  }
+  if (format === 'jpeg') return stripJpeg(original, orientation);
+  // A PNG with damaged rows would later fail a complaint's PDF. Reading the last reads them all.
+  await picture.extract({ left: 0, top: height - 1, width: 1, height: 1 }).toBuffer();
+  return stripPng(original, orientation);
 }
 
-/** The same picture, upright, with no place, camera, time or thumbnail. */
+/** The same picture with no place, camera, time or thumbnail. Only its orientation is kept. */
 export function withoutMetadata(core: Core, user: User, file: IncomingFile): Promise<IncomingFile> {
   return oneAtATime(async () => {
-    const original = Buffer.concat(await Array.fromAsync(file.read()));
-    const picture = await redraw(original).catch((error: unknown) => {
+    const original = Buffer.allocUnsafe(file.sizeBytes);
+    let filled = 0;
+    for await (const piece of file.read()) filled += piece.copy(original, filled);
+    const parts = await strip(original).catch((error: unknown) => {
       throw error instanceof Failure ? error : invalidField('file', 'picture_unreadable');
     });
-    return receiveFile(core, user, [picture]);
+    return receiveFile(core, user, parts);
   });
 }

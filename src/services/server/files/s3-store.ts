@@ -1,5 +1,6 @@
 import type * as Sdk from '@aws-sdk/client-s3';
 import { Readable } from 'node:stream';
+import { pino } from 'pino';
 import { SECOND } from '../../../utils/instant.ts';
 import type { Settings } from '../settings.ts';
 import { storeUnavailable } from './store-unavailable.ts';
@@ -20,6 +21,8 @@ async function connect(settings: Settings): Promise<Sdk.S3> {
     // Sealing already detects damage, and not every S3 server reads trailing checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Failures are logged by the caller; the SDK's own words would break the log's format.
+    logger: pino({ enabled: false }),
     // A slow download holds its connection, and must not make other calls queue.
     requestHandler: { httpAgent: { maxSockets: Infinity }, httpsAgent: { maxSockets: Infinity } },
   });
