@@ -11,7 +11,8 @@ const test = base.extend({
     const user = await server.signUp();
     const { id } = await sentRequest(user);
     await use({
-      open: () => openAs(user, `/requests/${id}`),
+      id,
+      open: (path = `/requests/${id}`) => openAs(user, path),
       add: (file) => ok(attach(user, { ownerId: id, ...file })),
       stored: () => ok(user.get(`/attachments?ownerType=request&ownerId=${id}`)),
       content: (attachment) => ok(user.get(`/attachments/${attachment.id}`)),
@@ -47,6 +48,9 @@ test('files are added, previewed, downloaded and removed', async ({ page, item }
     .first()
     .click();
   await expect(page.getByRole('img', { name: 'shot.png' })).toHaveJSProperty('naturalWidth', 80);
+  const saving = page.waitForEvent('download');
+  await button(page, 'Download').click();
+  expect((await saving).suggestedFilename()).toBe('shot.png');
   await expectAccessible(page);
   await button(page, 'Close').click();
 
@@ -88,6 +92,28 @@ test('a photo over 10 MB is scaled down and stays upright', async ({ item }) => 
   await expect(button(item.section, /^big\.jpg/)).toBeVisible({ timeout: 45_000 });
   const { width, height } = await sharp(await item.content((await item.stored())[0])).metadata();
   expect(width / height).toBeCloseTo(3 / 4);
+});
+
+// Chromium reads no HEIC, so a WebP under that name stands for a format that only the device reads.
+test("an iPhone's photo is sent as JPEG", async ({ item }) => {
+  const photo = { name: 'IMG_1.HEIC', mimeType: 'image/heic' };
+  await item.open();
+  await choose(button(item.section, 'Files'), {
+    ...photo,
+    buffer: await picture().webp().toBuffer(),
+  });
+  await expect(button(item.section, /^IMG_1\.jpg/)).toBeVisible();
+  expect(await item.stored()).toMatchObject([{ mimeType: 'image/jpeg' }]);
+});
+
+test('going back leaves no preview over the next screen', async ({ page, item, front }) => {
+  await item.add({ name: 'shot.png', bytes: await picture().png().toBuffer() });
+  await item.open('/requests');
+  await front.locator(`a[href$="${item.id}"]`).first().click();
+  await button(item.section, /^shot\.png/).click();
+  await button(page, 'Download').click({ trial: true });
+  await page.goBack();
+  await expect(page.locator('ion-modal')).toHaveCount(0);
 });
 
 test('offline, the list stays and a file waits for another try', async ({ page, item }) => {

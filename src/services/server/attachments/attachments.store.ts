@@ -26,7 +26,6 @@ export async function requireOwner(
 ): Promise<void> {
   found(
     await sql
-      .$extendTables<Record<'requests' | 'complaints', { id: string; userId: string }>>()
       .selectFrom(OWNER_TABLES[ownerType])
       .select('id')
       .where('id', '=', ownerId)

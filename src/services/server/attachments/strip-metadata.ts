@@ -18,8 +18,7 @@ function exifOf(orientation: number): Buffer {
 
 /** In coded data, 0xff is followed only by 0 or a restart marker. Gives -1 for a cut-off file. */
 function endOfScan(jpeg: Buffer, start: number): number {
-  for (let at = start; at < jpeg.length - 1; at++) {
-    if (jpeg[at] !== 0xff) continue;
+  for (let at = jpeg.indexOf(0xff, start); at >= 0; at = jpeg.indexOf(0xff, at + 2)) {
     const next = jpeg.readUInt8(at + 1);
     if (next !== 0 && (next & 0xf8) !== 0xd0) return at;
   }
