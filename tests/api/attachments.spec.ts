@@ -53,6 +53,11 @@ test('the fields may follow the file', async () => {
   expect(await ok(user.post('/attachments', form))).toMatchObject({ ownerId, sizeBytes: 300_000 });
 });
 
+test.for(['\r\n\r\n', '\ufeff'])('a PDF may start with %j', async (prefix) => {
+  const { mimeType } = await roundTrip(Buffer.concat([Buffer.from(prefix), pdfOfSize()]));
+  expect(mimeType).toBe('application/pdf');
+});
+
 test('the stored file is sealed', async () => {
   const { storageKey } = await roundTrip(pdfOfSize(1000, 'my secret'));
   const path = (await storedFiles(server)).find((file) => file.endsWith(storageKey));

@@ -19,7 +19,9 @@ sharp.cache(false);
 export async function typeOf(file: IncomingFile): Promise<AttachmentType> {
   if (file.sizeBytes === 0) throw invalidField('file', 'file_empty');
   const { value: start } = (await file.read().next()) as IteratorYieldResult<Buffer>;
-  const mime = (await fileTypeFromBuffer(start))?.mime.replace('apng', 'png');
+  // Some web sites put empty lines before a PDF, and viewers take it.
+  const content = start.subarray(start.findIndex((byte) => byte > 0x20));
+  const mime = (await fileTypeFromBuffer(content))?.mime.replace('apng', 'png');
   const type = ATTACHMENT_TYPES.find((allowed) => allowed === mime);
   if (!type) throw invalidField('file', 'file_type');
   return type;

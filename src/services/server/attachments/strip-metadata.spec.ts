@@ -43,11 +43,11 @@ test('a stripped picture is shown exactly as before, and tells nothing else', as
   );
 });
 
-test('comments go, also between scans and after padding', async () => {
+test('comments go, also between scans and amid padding', async () => {
   const create = { width: 16, height: 16, channels: 3, background: 'red' };
   const plain = await sharp({ create }).jpeg({ progressive: true }).toBuffer();
   const lastScan = plain.lastIndexOf('ffda', undefined, 'hex');
-  const comment = Buffer.from('\xff\xff\xfe\0\x05Rue', 'latin1');
+  const comment = Buffer.from('\xff\xff\xfe\0\x05Rue\0\0', 'latin1');
   const commented = Buffer.concat([plain.subarray(0, lastScan), comment, plain.subarray(lastScan)]);
   expect(Buffer.concat(stripJpeg(commented, 1))).toEqual(plain);
 });

@@ -16,13 +16,13 @@ function exifOf(orientation: number): Buffer {
   return Buffer.from(`${header}0001${entry}00000000`, 'hex');
 }
 
-/** In coded data, 0xff is followed only by 0 or a restart marker. Gives -1 for a cut-off file. */
+/** In coded data, 0xff is followed only by 0 or a restart marker. */
 function endOfScan(jpeg: Buffer, start: number): number {
   for (let at = jpeg.indexOf(0xff, start); at >= 0; at = jpeg.indexOf(0xff, at + 2)) {
     const next = jpeg.readUInt8(at + 1);
     if (next !== 0 && (next & 0xf8) !== 0xd0) return at;
   }
-  return -1;
+  return jpeg.length;
 }
 
 /** ITU-T T.81, annex B. What follows the end marker, such as a phone's short video, goes too. */
@@ -30,7 +30,7 @@ export function stripJpeg(jpeg: Buffer, orientation: number): Buffer[] {
   const kept = [jpeg.subarray(0, 2)];
   if (orientation > 1)
     kept.push(Buffer.from('\xff\xe1\0\x22Exif\0\0', 'latin1'), exifOf(orientation));
-  for (let at = 2, parts = 0; jpeg[at] === 0xff && parts < MAX_PARTS; parts++) {
+  for (let at = 2, parts = 0; at >= 0 && parts < MAX_PARTS; parts++) {
     const marker = jpeg.readUInt8(at + 1);
     if (marker === JPEG.end) return [...kept, jpeg.subarray(at, at + 2)];
     if (marker === JPEG.fill) {
@@ -43,7 +43,7 @@ export function stripJpeg(jpeg: Buffer, orientation: number): Buffer[] {
     if (!isExtra || JPEG_COLOUR.test(jpeg.toString('latin1', at + 1, end))) {
       kept.push(jpeg.subarray(at, end));
     }
-    at = end;
+    at = jpeg.indexOf(0xff, end);
   }
   throw new Error('The JPEG does not end');
 }
