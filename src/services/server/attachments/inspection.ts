@@ -13,7 +13,7 @@ import { receiveFile, type IncomingFile } from './incoming-file.ts';
 import { stripJpeg, stripPng } from './strip-metadata.ts';
 
 // Only here is a whole file in memory.
-const oneAtATime = pLimit(1);
+const fewAtATime = pLimit(2);
 sharp.cache(false);
 
 export async function typeOf(file: IncomingFile): Promise<AttachmentType> {
@@ -33,15 +33,12 @@ async function strip(original: Buffer): Promise<Buffer[]> {
   if (width * height > MAX_PIXELS) {
     throw invalidField('file', 'picture_too_large', { max: MAX_PIXELS / 1e6 });
   }
-  if (format === 'jpeg') return stripJpeg(original, orientation);
-  // A PNG with damaged rows would later fail a complaint's PDF. Reading the last reads them all.
-  await picture.extract({ left: 0, top: height - 1, width: 1, height: 1 }).toBuffer();
-  return stripPng(original, orientation);
+  return (format === 'jpeg' ? stripJpeg : stripPng)(original, orientation);
 }
 
 /** The same picture with no place, camera, time or thumbnail. Only its orientation is kept. */
 export function withoutMetadata(core: Core, user: User, file: IncomingFile): Promise<IncomingFile> {
-  return oneAtATime(async () => {
+  return fewAtATime(async () => {
     const original = Buffer.allocUnsafe(file.sizeBytes);
     let filled = 0;
     for await (const piece of file.read()) filled += piece.copy(original, filled);

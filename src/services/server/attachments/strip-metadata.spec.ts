@@ -58,7 +58,7 @@ test.for([
 ])('a %s that is cut off anywhere is refused', async ([format, strip]) => {
   const create = { width: 16, height: 16, channels: 3, background: 'red' };
   const whole = await sharp({ create }).toFormat(format).toBuffer();
-  for (let length = 0; length < whole.length - 4; length++) {
+  for (let length = 0; length < whole.length; length++) {
     expect(() => strip(whole.subarray(0, length), 1)).toThrow();
   }
 });

@@ -60,10 +60,13 @@ export function stripPng(png: Buffer, orientation: number): Buffer[] {
   for (let at = 8, parts = 0; parts < MAX_PARTS; parts++) {
     const end = at + 12 + png.readUInt32BE(at);
     const type = png.toString('latin1', at + 4, at + 8);
-    if (PNG_CHUNKS.has(type)) kept.push(png.subarray(at, end));
+    if (PNG_CHUNKS.has(type)) {
+      if (crc32(png.subarray(at + 4, end - 4)) !== png.readUInt32BE(end - 4)) break;
+      kept.push(png.subarray(at, end));
+    }
     if (type === 'IHDR' && orientation > 1) kept.push(pngChunk('eXIf', exifOf(orientation)));
     if (type === 'IEND') return kept;
     at = end;
   }
-  throw new Error('The PNG does not end');
+  throw new Error('The PNG is damaged');
 }
