@@ -7,10 +7,12 @@ import { Language } from './language.ts';
 export class Feedback {
   readonly #injector = inject(Injector);
   readonly #language = inject(Language);
+  // Fetched ahead, as a toast is what says that the network has gone.
+  readonly #toasts = import('@ionic/angular/toast-controller');
 
   /** Shows a sentence at the top for a moment, clear of the footer's button. */
   async toast(message: string): Promise<void> {
-    const { ToastController } = await import('@ionic/angular/toast-controller');
+    const { ToastController } = await this.#toasts;
     const toasts = this.#injector.get(ToastController);
     await (await toasts.getTop())?.dismiss();
     const toast = await toasts.create({

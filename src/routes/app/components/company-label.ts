@@ -10,12 +10,13 @@ import { Monogram } from './monogram.ts';
     <span class="grow">
       <strong>{{ name() }}</strong>
       @if (detail()) {
-        <span class="small">{{ detail() }}</span>
+        <span class="small lines">{{ detail() }}</span>
       }
       <ng-content />
     </span>
   `,
-  styles: ':host { display: flex; flex: 1; align-items: center; gap: 12px; min-width: 0; }',
+  styles:
+    ':host { display: flex; flex: 1; align-items: center; gap: 12px; min-width: 0; } .lines { white-space: pre-line; }',
 })
 export class CompanyLabel {
   readonly name = input.required<string>();

@@ -11,6 +11,6 @@ import { TranslocoPipe } from '@jsverse/transloco';
       <div class="small stack tight"><ng-content /></div>
     </details>
   `,
-  styles: 'summary { font-size: 0.875rem; }',
+  styles: 'summary { margin-block: -8px; font-size: 0.875rem; } div { margin-top: 8px; }',
 })
 export class WhyNote {}

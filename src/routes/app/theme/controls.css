@@ -22,11 +22,34 @@
   outline: none;
 }
 input:is([type='checkbox'], [type='radio']) {
+  display: grid;
   flex: none;
+  place-content: center;
   width: 22px;
   height: 22px;
   margin: 0;
-  accent-color: var(--accent);
+  border: 2px solid var(--outline);
+  border-radius: 6px;
+  appearance: none;
+}
+input[type='radio'] {
+  border-radius: 50%;
+}
+input[type='radio']:checked {
+  border: 7px solid var(--accent);
+}
+input[type='checkbox']:checked {
+  border-color: var(--accent);
+  background: var(--accent);
+}
+input[type='checkbox']:checked::after {
+  content: '';
+  width: 6px;
+  height: 12px;
+  margin-top: -3px;
+  border: solid var(--on-accent);
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
 }
 
 .field-label {
@@ -52,6 +75,20 @@ legend.field-label {
   border-color: var(--danger);
   box-shadow: 0 0 0 1px var(--danger);
 }
+select.control {
+  padding-inline-end: 40px;
+  background:
+    linear-gradient(45deg, transparent 50%, var(--ink-soft) 50%) right 22px center / 6px 6px
+      no-repeat,
+    linear-gradient(-45deg, transparent 50%, var(--ink-soft) 50%) right 16px center / 6px 6px
+      no-repeat var(--surface);
+  text-overflow: ellipsis;
+  appearance: none;
+}
+.control:focus-visible {
+  outline-width: 2px;
+  outline-offset: -1px;
+}
 textarea.control {
   min-height: 5.5rem;
   field-sizing: content;
@@ -75,6 +112,9 @@ summary {
   gap: 6px;
   min-width: 44px;
   text-decoration: none;
+}
+app-notice .link:last-child {
+  margin-bottom: -10px;
 }
 .link ion-icon {
   flex: none;

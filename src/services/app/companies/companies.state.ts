@@ -25,7 +25,8 @@ export class CompaniesState {
   /** What tells a company from others of the same brand: legal name, site and seat. */
   describe({ name, displayName, domain, leadAuthorityCountry: seat }: Company): string {
     const country = seat && nameOf(this.#language.current(), 'region', seat);
-    return [name, domain, country].filter((part) => part && part !== displayName).join(' · ');
+    const place = [domain, country].filter(Boolean).join(' · ');
+    return [name, place].filter((line) => line && line !== displayName).join('\n');
   }
 
   async add(input: CustomCompanyInput): Promise<Company> {

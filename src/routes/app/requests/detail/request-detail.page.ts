@@ -8,6 +8,7 @@ import { awaitsAnswer } from '../../../../shared/rules/request-moves.ts';
 import { displayName } from '../../../../shared/rules/request-overview.ts';
 import { Attachments } from '../../attachments/attachments.ts';
 import { RelatedClaims } from '../../claims/related-claims.ts';
+import { TimeLimitNotice } from '../../complaints/time-limit-notice.ts';
 import { DayPipe } from '../../components/day.pipe.ts';
 import { Page } from '../../components/page.ts';
 import { WhyNote } from '../../components/why-note.ts';
@@ -23,6 +24,7 @@ import { stepUrl } from './step-url.ts';
 @Component({
   selector: 'app-request-detail-page',
   imports: [
+    TimeLimitNotice,
     Attachments,
     RelatedClaims,
     DayPipe,

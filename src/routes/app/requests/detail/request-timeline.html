@@ -1,6 +1,6 @@
 <h2>{{ 'timeline.title' | transloco }}</h2>
 <ol class="card">
-  @for (event of request().timeline; track event.id) {
+  @for (event of events(); track event.id) {
   <li class="grow">
     @switch (event.type) { @case ('sent') {
     <strong>{{ 'timeline.sent' | transloco }}</strong>

@@ -30,6 +30,11 @@ export class RequestTimeline {
   readonly #requests = inject(RequestsState);
 
   protected readonly destinationOf = destinationOf;
+  /** A letter that was entered after it had been sent starts with its sending. */
+  protected readonly events = computed(() => {
+    const [created, ...later] = this.request().timeline;
+    return later.some(({ day }) => created && day < created.day) ? later : this.request().timeline;
+  });
   protected readonly undoable = computed(() => undoableStep(this.request().timeline));
   protected readonly reading = signal<string | undefined>(undefined);
 

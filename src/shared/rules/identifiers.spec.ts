@@ -1,0 +1,38 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { letterTextsOf } from '../../services/server/letter-texts.ts';
+import { freeIdentifier, identifierLines, startingIdentifiers } from './identifiers.ts';
+
+const english = letterTextsOf('en');
+const known = {
+  email: 'anna@example.com',
+  address: 'Lindenweg 1\nBerlin',
+  birthdate: '1990-02-01',
+  phone: '123',
+};
+const need = (kind, required, label = null) => ({ kind, required, label });
+
+test('a company gets the address and what it needs, and no more', () => {
+  const needs = [
+    need('email', true),
+    need('birthdate', true),
+    need('phone', false),
+    need('other', true, 'Card'),
+  ];
+  expect(identifierLines(english, startingIdentifiers(needs, known))).toEqual([
+    'anna@example.com',
+    'Date of birth: 1 February 1990',
+  ]);
+});
+
+test('what the user types stays as it is', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (text) => {
+      const value = `[${text}]`;
+      const labelled = { ...need('other', true, 'Card'), value };
+      expect(
+        identifierLines(english, [freeIdentifier(value), freeIdentifier(' '), labelled]),
+      ).toEqual([value, `Card: ${value}`]);
+    }),
+  );
+});
