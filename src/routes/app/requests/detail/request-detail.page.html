@@ -22,6 +22,7 @@
       </p>
     </section>
     }
+    <app-time-limit-notice [request]="request" />
     <app-request-actions [request]="request" [step]="step" />
   </div>
 
