@@ -1,0 +1,92 @@
+import { unzipSync } from 'fflate';
+import { readFile } from 'node:fs/promises';
+import { storedFiles } from '../support/attachments.ts';
+import { test as base, expect, expectAccessible } from '../support/browser.ts';
+import { PASSWORD } from '../support/client.ts';
+import { useEveryFeature } from '../support/every-feature.ts';
+import { startLeakStandIn } from '../support/leaks.ts';
+import { placesHolding, rowsMentioning } from '../support/stored-data.ts';
+
+const test = base.extend({
+  standIn: async ({}, use) => {
+    const standIn = await startLeakStandIn();
+    await use(standIn);
+    await standIn.close();
+  },
+  serverEnv: ({ standIn }, use) => use(standIn.env),
+});
+
+async function deleteByTyping(page, front, word) {
+  await front.getByRole('button', { name: 'Delete my account' }).click();
+  const dialog = page.getByRole('alertdialog');
+  await dialog.getByRole('textbox').fill(word);
+  await dialog.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(dialog).toBeHidden();
+}
+
+async function signIn(front, email) {
+  await front.getByLabel('E-mail').fill(email);
+  await front.getByLabel('Password').fill(PASSWORD);
+  await front.getByRole('button', { name: 'Sign in' }).click();
+}
+
+test('acceptance 11: account deletion removes everything', async ({
+  page,
+  front,
+  server,
+  standIn,
+  openAs,
+}) => {
+  const { user, marker } = await useEveryFeature(server, standIn);
+  await openAs(user, '/profile/details');
+  await front.getByLabel('Full legal name').fill(`${marker} unsaved`);
+  await page.goto('/requests');
+  await expect(front.getByText(marker).first()).toBeVisible();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('link', { name: 'Delete my account' }).click();
+  await expect(front.getByText('registrations with claim organisers go on')).toBeVisible();
+  await expect(front.getByRole('button', { name: /Export my data/ })).toBeVisible();
+  await expectAccessible(page);
+
+  await deleteByTyping(page, front, 'DELET');
+  await expect(page.locator('ion-toast').getByText('Nothing was deleted')).toBeVisible();
+  expect((await user.get('/users/me')).status).toBe(200);
+  await deleteByTyping(page, front, 'DELETE');
+
+  await expect(front.getByText('Your account and all its data are deleted')).toBeVisible();
+  const onDevice = await page.evaluate(() => JSON.stringify(localStorage));
+  expect([marker, user.id, user.token].filter((trace) => onDevice.includes(trace))).toEqual([]);
+  expect(await placesHolding(server, user.id)).toEqual([]);
+  expect(await storedFiles(server)).toEqual([]);
+  await front.getByRole('button', { name: 'I already have an account' }).click();
+  await signIn(front, user.email);
+  await expect(front.getByText('The e-mail address or the password is wrong')).toBeVisible();
+});
+
+test('the public page deletes an account without the app', async ({ page, front, server }) => {
+  const user = await server.signUp();
+  await page.goto('/delete-account');
+  await expect(front.getByText('Sign in to delete your account')).toBeVisible();
+  await expectAccessible(page);
+  await signIn(front, user.email);
+  await deleteByTyping(page, front, 'Delete ');
+  await expect(front.getByText('Your account and all its data are deleted')).toBeVisible();
+  expect(await rowsMentioning(server, user.id)).toEqual({});
+});
+
+test('both exports are downloaded', async ({ page, front, server, standIn, openAs }) => {
+  const { user, marker } = await useEveryFeature(server, standIn);
+  await openAs(user, '/profile');
+  const download = async (name, fileName) => {
+    const [file] = await Promise.all([
+      page.waitForEvent('download'),
+      front.getByRole('button', { name }).click(),
+    ]);
+    expect(file.suggestedFilename()).toMatch(fileName);
+    return readFile(await file.path());
+  };
+  expect(
+    JSON.parse(await download(/Export my data/, /^data-rights-[\d-]+\.json$/)).user.fullName,
+  ).toBe(marker);
+  expect(Object.keys(unzipSync(await download(/Export with files/, /\.zip$/)))).toHaveLength(8);
+});
