@@ -83,7 +83,7 @@ it('a leak check under way leaves nothing behind', async () => {
   const user = await server.signUp();
   const address = await verifiedAddress(server, user);
   standIn.report(user.email, [{ Name: 'Example' }]);
-  deleteDuring(server.ctx.leakProvider, 'lookUp', user);
+  deleteDuring(server.ctx.leakProvider, 'find', user);
   expect((await check(user, address)).status).toBe(401);
   expect(await placesHolding(server, user.id, address.id)).toEqual([]);
 });

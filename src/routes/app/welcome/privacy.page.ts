@@ -3,10 +3,9 @@ import { RouterLink } from '@angular/router';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AboutState } from '../../../services/app/account/about.state.ts';
 import { AccountState } from '../../../services/app/account/account.state.ts';
+import { PROVIDERS } from '../../../services/app/leaks/providers.ts';
 import { Page } from '../components/page.ts';
 import { OperatorCard } from './operator-card.ts';
-
-const PROVIDER_NAMES = { xposedornot: 'XposedOrNot', hibp: 'Have I Been Pwned' };
 
 const SECTIONS = Object.entries({
   stored: ['account', 'records', 'sessions', 'device', 'not'],
@@ -44,6 +43,6 @@ export class PrivacyPage {
   protected readonly sections = SECTIONS;
   protected readonly values = computed(() => {
     const about = this.about.value();
-    return about && { ...about.retentionDays, provider: PROVIDER_NAMES[about.leakProvider] };
+    return about && { ...about.retentionDays, provider: PROVIDERS[about.leakProvider].name };
   });
 }

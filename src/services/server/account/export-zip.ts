@@ -30,6 +30,7 @@ function entriesOf(ctx: Context, user: User, data: DataExport): Entry[] {
   return [
     ['data.json', () => Readable.from([readableJson(data)])],
     ...data.requests.flatMap(lettersOf),
+    ...data.complaints.map(({ id, letter }): Entry => [`complaints/${id}.pdf`, pdfOf(letter)]),
     ...data.attachments.map((file): Entry => [
       `attachments/${file.id}/${file.fileName}`,
       () => openAttachment(ctx, user, file),

@@ -23,9 +23,9 @@ function plain(code: string): string {
   return code.replace(/[\s\p{Pd}]/gu, '').toUpperCase();
 }
 
-/** Codes of 80 bits, in four groups of four. */
+/** Codes of 120 bits, which a fast hash keeps safe, in groups of four. */
 export function newRecoveryCodes(): { codes: string[]; hashes: string[] } {
-  const secrets = Array.from({ length: RECOVERY_CODES }, () => new Secret({ size: 10 }).base32);
+  const secrets = Array.from({ length: RECOVERY_CODES }, () => new Secret({ size: 15 }).base32);
   return {
     codes: secrets.map((secret) => secret.replace(/.{4}(?=.)/g, '$&-')),
     hashes: secrets.map(hashOfToken),

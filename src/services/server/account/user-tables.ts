@@ -1,13 +1,20 @@
+import type { ComplaintItem } from '../../../shared/contracts/complaints.contract.ts';
+import type { Letter } from '../../../shared/contracts/letter.contract.ts';
 import type { RequestDetail } from '../../../shared/contracts/requests.contract.ts';
+import { complaintLetter } from '../../../shared/letters/complaint-letter.ts';
+import { letterText } from '../../../shared/letters/letter.ts';
 import { readAttachments } from '../attachments/attachments.store.ts';
 import { listParticipations } from '../claims/participations.service.ts';
 import { listCustomCompanies } from '../companies/custom-companies.service.ts';
+import { listComplaints } from '../complaints/complaints.service.ts';
+import { readComplaints } from '../complaints/complaints.store.ts';
 import type { Context } from '../context.ts';
 import type { UserRow } from '../database/columns.ts';
 import type { Tables } from '../database/tables.ts';
 import { readLeaks } from '../leaks/leak-hits.store.ts';
 import { readStoredSettings } from '../leaks/leak-settings.store.ts';
 import { listMonitoredEmails } from '../leaks/monitored-emails.service.ts';
+import { letterTextsOf } from '../letter-texts.ts';
 import { detailOf } from '../requests/requests.service.ts';
 import { readRequests, withTimelines } from '../requests/requests.store.ts';
 import { describeSecondFactor } from './second-factor.service.ts';
@@ -37,6 +44,17 @@ async function requests(ctx: Context, user: User): Promise<RequestDetail[]> {
   return dossiers.map((dossier) => detailOf(ctx, user, dossier));
 }
 
+async function complaints(
+  ctx: Context,
+  user: User,
+): Promise<(Partial<ComplaintItem> & { id: string; letter: Letter })[]> {
+  const items = new Map((await listComplaints(ctx, user)).map((item) => [item.id, item]));
+  return (await readComplaints(ctx.db.sql, user)).map((stored) => {
+    const letter = complaintLetter(letterTextsOf(stored.language), stored);
+    return { ...items.get(stored.id), ...stored, letter, text: letterText(letter) };
+  });
+}
+
 const limits: Reader = ({ db }, user) =>
   db.sql.selectFrom('limits').select(['count', 'resetAt']).where('userId', '=', user.id).execute();
 
@@ -47,7 +65,7 @@ const limits: Reader = ({ db }, user) =>
 export const USER_TABLES = {
   requests: { key: 'requests', read: requests },
   requestEvents: { within: 'requests' },
-  complaints: { key: 'complaints', read: unsealed('complaints') },
+  complaints: { key: 'complaints', read: complaints },
   attachments: { key: 'attachments', read: ({ db }, user) => readAttachments(db.sql, user) },
   customCompanies: { key: 'companies', read: (ctx, user) => listCustomCompanies(ctx, user) },
   companyReports: { key: 'companyReports', read: unsealed('companyReports') },
