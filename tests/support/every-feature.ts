@@ -51,8 +51,8 @@ async function complain(user, request, marker) {
       name: `${marker}.png`,
     }),
   );
-  await ok(user.post(`/complaints/${complaint.id}/file`, { caseNumber: marker }));
-  return { complaint, pdf };
+  const filed = await ok(user.post(`/complaints/${complaint.id}/file`, { caseNumber: marker }));
+  return { complaint: filed, pdf };
 }
 
 /** A mail that stays in the outbox, as it does while the mail server is down. */
