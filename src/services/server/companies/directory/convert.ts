@@ -6,6 +6,8 @@ import type { CompanyRecord } from './records.ts';
 
 /** Nothing is sent by fax here, so that wish falls to the next best channel. */
 const CHANNELS: Record<string, string> = { email: 'email', webform: 'form', letter: 'post' };
+/** Listed as forms, but they only offer a download and have no place for a letter. */
+const DOWNLOAD_PAGES = ['https://takeout.google.com/'];
 const HOST = /(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}/u;
 /** `Tinder (tinder.com)`, `Number26 (formerly)`. */
 const REMARK = /\s*\((?:\S+\.\S+|ehem\.?|ehemals|formerly|retired)\)/giu;
@@ -54,7 +56,7 @@ export function fieldsOfRecord(record: CompanyRecord): object {
     website: web,
     // Copied from a web page, an address may carry soft hyphens.
     privacyEmail: record.email?.replace(/\p{Cf}/gu, '') ?? null,
-    formUrl: record.webform ?? null,
+    formUrl: record.webform && !DOWNLOAD_PAGES.includes(record.webform) ? record.webform : null,
     address: record.address ?? null,
     countries: countries.includes('all') ? [] : countries,
     channel: CHANNELS[record['suggested-transport-medium'] ?? ''] ?? null,
