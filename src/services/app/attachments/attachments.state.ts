@@ -20,7 +20,7 @@ export class AttachmentsState {
     );
   }
 
-  content({ id }: Attachment): Promise<Blob> {
+  content({ id }: Pick<Attachment, 'id'>): Promise<Blob> {
     return this.#api.download(`/attachments/${id}`);
   }
 
