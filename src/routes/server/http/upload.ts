@@ -37,7 +37,8 @@ async function readForm(
     if (received || part.fieldname !== 'file') throw invalidField('file', 'file_missing');
     const file = cleanUp.use(await receiveFile(core, request.user, part.file));
     // A part may come without a name, whatever its type says.
-    received = { file, fileName: part.filename || '' };
+    const { filename = '' } = part as { filename?: string };
+    received = { file, fileName: filename };
   }
   if (!received) throw invalidField('file', 'file_missing');
   const { data: owner, error } = attachmentOwnerSchema.safeParse(fields);
