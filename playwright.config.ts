@@ -20,7 +20,7 @@ export default defineConfig<{ platform: string }>({
     launchOptions: { executablePath: process.env['CHROMIUM_PATH'] },
   },
   projects: [
-    { name: 'web', testIgnore: 'phone/**' },
+    { name: 'web', testIgnore: '**/browser/phone/**' },
     { name: 'phone-app', testMatch: 'phone-app.setup.ts' },
     // Chromium with the phone app's build and a stand-in for the native half of the bridge.
     ...Object.entries(PHONES).map(([platform, { userAgent }]) => ({

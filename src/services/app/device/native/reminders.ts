@@ -1,4 +1,4 @@
-import { computed, effect, inject } from '@angular/core';
+import { computed, effect, inject, untracked } from '@angular/core';
 import { Router } from '@angular/router';
 import type { RequestItem } from '../../../../shared/contracts/requests.contract.ts';
 import { remindersFor } from '../../../../shared/rules/reminders.ts';
@@ -56,7 +56,11 @@ export function scheduleReminders(): void {
     if (account.value()) for (const query of [account, requests]) void query.refresh();
   };
   inject(AppState).resumed.subscribe(refresh);
-  refresh();
+  const userId = computed(() => account.value()?.id);
+  effect(() => {
+    userId();
+    untracked(refresh);
+  });
 
   if (!account.value()) void removeShownNotifications();
   onNotificationTap((path) => void router.navigateByUrl(path));

@@ -1,0 +1,97 @@
+import { addDays } from '../../../src/utils/day.ts';
+import { expect, expectAccessible, test } from '../../support/browser.ts';
+import { customCompany, recordReply, sentRequest, takeStep } from '../../support/requests.ts';
+
+const BERLIN = { timeZone: 'Europe/Berlin' };
+const times = (phone) => phone.notifications.pending.map(({ at }) => at.toISOString());
+
+test.beforeEach(({ travelTo }) => travelTo('2027-03-20T12:00:00Z'));
+
+test('asks on a tap, then follows the deadline, the setting and sign-out', async ({
+  page,
+  server,
+  openAs,
+  phone,
+  front,
+}) => {
+  const user = await server.signUp(BERLIN);
+  const request = await sentRequest(user, { sentAt: '2027-03-10' });
+  await openAs(user);
+  await expect(front.getByText('Get a reminder')).toBeVisible();
+  await expectAccessible(page);
+  expect(phone.notifications.permission).toBe('prompt');
+
+  await front.getByRole('button', { name: 'Allow notifications' }).click();
+  await expect(front.getByText('Get a reminder')).toBeHidden();
+  await expect
+    .poll(() => times(phone))
+    .toEqual(['04-03', '04-09', '04-11'].map((day) => `2027-${day}T07:00:00.000Z`));
+  expect(phone.notifications.pending[0]).toMatchObject({
+    title: request.companyName,
+    body: 'They have 7 days left to answer.',
+  });
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await recordReply(user, request, 'extension');
+  await phone.resume();
+  await expect
+    .poll(() => times(phone))
+    .toEqual(['06-03', '06-09', '06-11'].map((day) => `2027-${day}T07:00:00.000Z`));
+
+  for (const count of [0, 3]) {
+    await page.getByRole('switch', { name: /Deadline reminders/ }).click();
+    await expect.poll(() => times(phone)).toHaveLength(count);
+  }
+  phone.notifications.shown.push(phone.notifications.pending[0]);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => [...times(phone), ...phone.notifications.shown]).toEqual([]);
+});
+
+test('says so when denied, until the system’s settings allow it', async ({
+  server,
+  openAs,
+  phone,
+  front,
+}) => {
+  const user = await server.signUp(BERLIN);
+  const request = await sentRequest(user);
+  phone.notifications.userAllows = false;
+  await openAs(user);
+  await front.getByRole('button', { name: 'Allow notifications' }).click();
+  await expect(front.getByText('Notifications are off')).toBeVisible();
+  await expect(front.getByText(request.companyName)).toBeVisible();
+
+  phone.notifications.permission = 'granted';
+  await phone.resume();
+  await expect(front.getByText('Notifications are off')).toBeHidden();
+  await expect.poll(() => times(phone)).toHaveLength(3);
+  await takeStep(user, request, 'close');
+  await phone.resume();
+  await expect.poll(() => times(phone)).toEqual([]);
+});
+
+test('schedules the soonest 60, none in the past, and a tap opens the request', async ({
+  page,
+  server,
+  openAs,
+  phone,
+}) => {
+  const user = await server.signUp(BERLIN);
+  const companyId = (await customCompany(user)).id;
+  const requests = [];
+  for (let days = 0; days < 25; days++)
+    requests.push(await sentRequest(user, { companyId, sentAt: addDays('2027-02-22', days) }));
+  phone.notifications.permission = 'granted';
+  await openAs(user, '/claims');
+  await expect.poll(() => times(phone)).toHaveLength(60);
+  expect(phone.notifications.shown).toEqual([]);
+  expect(times(phone)[0]).toBe('2027-03-21T08:00:00.000Z');
+
+  const reminder = phone.notifications.pending.find(({ body }) => body.includes('tomorrow'));
+  await phone.closeApp();
+  await phone.tapNotification(reminder);
+  await page.context().setOffline(true);
+  await page.goto('/');
+  await expect(page).toHaveURL(`/requests/${requests[0].id}`);
+  await expect.poll(() => times(phone)).toHaveLength(60);
+});
