@@ -1,10 +1,14 @@
+import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { createInterface } from 'node:readline';
 import { describe, expect, test } from 'vitest';
+import { plainDataTypes } from '../../src/shared/rules/leak-data-types.ts';
 import { DAY, HOUR, MINUTE } from '../../src/utils/instant.ts';
 import { FAULTS } from '../stand-ins/leak-stand-in.ts';
 import { ok } from '../support/client.ts';
 import { check, startWithStandIn, verifiedAddress } from '../support/leaks.ts';
 import { realData } from '../support/real-data.ts';
+import { startServer } from '../support/server.ts';
 
 const SHOP = { Name: 'Shop', Domain: 'shop.example.com', DataClasses: ['Names', 'Passwords'] };
 const catalogueFile = realData('hibp-breaches.json');
@@ -155,4 +159,27 @@ test('the catalogue is kept for a day, and longer while it cannot be fetched', a
   standIn.faults.catalogue = FAULTS.xposedornot['a 500'];
   expect(await ok(check(user, third))).toMatchObject([{ dataClasses: SHOP.DataClasses }]);
   expect(standIn.callsOf('catalogue')).toHaveLength(3);
+});
+
+test.skipIf(!catalogueFile)('nearly all data types of the real catalogue have plain words', () => {
+  const names = JSON.parse(readFileSync(catalogueFile, 'utf8')).flatMap(
+    (model) => model.DataClasses,
+  );
+  expect(plainDataTypes(names).others.length / names.length).toBeLessThan(0.005);
+});
+
+test('the demo stand-in reports a labelled sample for any address', async ({ onTestFinished }) => {
+  const demo = spawn(process.execPath, ['tests/stand-ins/serve-leak-stand-in.ts', '--port', '0']);
+  onTestFinished(() => demo.kill());
+  let LEAK_PROVIDER_URL;
+  for await (const line of createInterface(demo.stdout)) {
+    LEAK_PROVIDER_URL = /LEAK_PROVIDER_URL=(\S+)/.exec(line)?.[1];
+    if (LEAK_PROVIDER_URL) break;
+  }
+  expect(LEAK_PROVIDER_URL).toMatch(/^http:\/\/127\.0\.0\.1:/);
+  const server = await startServer({ LEAK_PROVIDER_URL });
+  onTestFinished(() => server.stop());
+  const user = await server.signUp();
+  const hits = await ok(check(user, await verifiedAddress(server, user)));
+  expect(hits).toMatchObject([{ breachName: 'Sample leak (demo, not real)' }]);
 });
