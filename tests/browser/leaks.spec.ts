@@ -1,5 +1,6 @@
 import { FAULTS } from '../stand-ins/leak-stand-in.ts';
 import { test as base, expect, expectAccessible } from '../support/browser.ts';
+import { addClaim } from '../support/claims.ts';
 import { giveLeaks, lastCodeFor, startLeakStandIn } from '../support/leaks.ts';
 
 const REFUSAL = "Couldn't check now, try later";
@@ -164,6 +165,7 @@ test('a leak leads to a request, unless no company is to blame', async ({
   await openAs(user, `/leaks/${known.id}`);
   await press(front, 'Ask what was exposed');
   await expect(page).toHaveURL(`/requests/new/${known.company.id}?type=access&leak=LinkedIn`);
+  await expect(front).toContainText('Article 34');
 
   await page.goto(`/leaks/${odd.id}`);
   await expect(front.getByRole('heading', { name: title })).toBeVisible();
@@ -195,4 +197,17 @@ test('weekly checks are switched on, and end with the consent', async ({
   await expect.poll(settings).toMatchObject({ autoRecheck: true });
   await press(front, 'Stop sending my addresses to Have I Been Pwned');
   await expect.poll(settings).toMatchObject({ autoRecheck: false, consentAt: null });
+});
+
+test('a leak shows the open claims against its company', async ({
+  front,
+  openAs,
+  server,
+  standIn,
+  user,
+}) => {
+  const claim = await addClaim(server, { companyDomains: ['shop.example'] });
+  const [hit] = await giveLeaks(server, standIn, user, [{ name: 'Shop', domain: 'shop.example' }]);
+  await openAs(user, `/leaks/${hit.id}`);
+  await expect(front.getByRole('link', { name: claim.title })).toBeVisible();
 });

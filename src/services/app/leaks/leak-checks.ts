@@ -1,5 +1,9 @@
 import { inject, Service, signal } from '@angular/core';
-import { checkRefusalSchema } from '../../../shared/contracts/leaks.contract.ts';
+import {
+  checkRefusalSchema,
+  type MonitoredEmail,
+} from '../../../shared/contracts/leaks.contract.ts';
+import { after, DAY } from '../../../utils/instant.ts';
 import { ApiError } from '../api/api-error.ts';
 import { DeviceDialog } from '../device/dialog.ts';
 import { Feedback } from '../feedback.ts';
@@ -29,14 +33,21 @@ export class LeakChecks {
     if (!(await this.#hasConsent()) || this.current()) return;
     this.refusals.set({});
     try {
-      for (const { id, verified } of this.#leaks.addresses.value() ?? []) {
-        if (verified) await this.#check(id);
-      }
+      for (const { id } of this.#addressesToCheck()) await this.#check(id);
     } finally {
       this.current.set(undefined);
     }
     const { addresses, hits, settings } = this.#leaks;
     await Promise.all([addresses.refresh(), hits.refresh(), settings.refresh()]);
+  }
+
+  /** Those not checked within a day. If there are none, the server's refusals say when to return. */
+  #addressesToCheck(): MonitoredEmail[] {
+    const verified = (this.#leaks.addresses.value() ?? []).filter((address) => address.verified);
+    const due = verified.filter(
+      ({ lastCheckedAt }) => (lastCheckedAt ?? '') <= after(new Date(), -DAY),
+    );
+    return due.length > 0 ? due : verified;
   }
 
   async #check(id: string): Promise<void> {
