@@ -18,6 +18,14 @@ export class LeaksState {
   readonly hits = this.#data.query<LeakHit[]>('/leak-hits', 'always');
   readonly settings = this.#data.query<LeakSettings>('/leak-settings', 'always');
 
+  /** The addresses that were found in a leak: the company knows the user by these. */
+  emailsIn(breachName: string): string[] {
+    const hits = (this.hits.value() ?? []).filter((hit) => hit.breachName === breachName);
+    return (this.addresses.value() ?? [])
+      .filter(({ id }) => hits.some(({ monitoredEmailId }) => monitoredEmailId === id))
+      .map(({ email }) => email);
+  }
+
   async add(email: string): Promise<MonitoredEmail> {
     const added = await this.#api.post<MonitoredEmail>('/monitored-emails', { email });
     this.addresses.update((list) => [...list.filter(({ id }) => id !== added.id), added]);
