@@ -27,7 +27,7 @@ function createClock() {
 }
 
 /** The real server on loopback, with a database of its own, a movable clock and no scheduled jobs. */
-export async function startServer(env = {}) {
+export async function startServer(env = {}, { onMail, addRoutes } = {}) {
   const storage = await createStorage();
   const settings = readSettings({
     ...isolatedSettings(await freePort()),
@@ -38,13 +38,18 @@ export async function startServer(env = {}) {
   const clock = createClock();
   const sent = [];
   const logs = [];
+  const send = async (mail) => {
+    sent.push(mail);
+    await onMail?.(mail);
+  };
   const ctx = await openContext(settings, {
     now: clock.now,
     logTo: { write: (line) => logs.push(line) },
-    transport: settings.SMTP_URL ? undefined : { send: async (mail) => void sent.push(mail) },
+    transport: settings.SMTP_URL ? undefined : { send },
   });
   await seed(ctx);
   const http = await buildHttp(ctx);
+  addRoutes?.(http);
   const url = await http.listen({ host: '127.0.0.1', port: settings.PORT });
   const admin = createClient(url, ADMIN_TOKEN);
 

@@ -1,0 +1,118 @@
+import { fillSampleAccount } from '../demo/sample-account.ts';
+import { expect, expectAccessible, settled, test as base } from '../support/browser.ts';
+import { ok } from '../support/client.ts';
+import { startLeakStandIn } from '../support/leaks.ts';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  standIn: async ({}, use) => {
+    const standIn = await startLeakStandIn();
+    await use(standIn);
+    await standIn.close();
+  },
+  serverEnv: ({ standIn }, use) => use(standIn.env),
+});
+
+const LOOKS = [
+  { name: 'phone, light', width: 390, colorScheme: 'light' },
+  { name: '320 px, dark, 200% text', width: 320, colorScheme: 'dark', textSize: '200%' },
+  { name: 'desktop, dark', width: 1280, colorScheme: 'dark' },
+];
+
+const PUBLIC_PATHS = [
+  '/welcome',
+  '/forgot-password',
+  '/reset-password?token=x',
+  '/privacy',
+  '/imprint',
+  '/delete-account',
+];
+
+function pathsOf({ requests, complaint, leaks, claims }, address) {
+  const of = (state, step = '') => `/requests/${requests[state].id}${step}`;
+  return [
+    '/requests',
+    '/requests/new',
+    '/requests/add-company',
+    '/requests/new/schufa?type=erase_partial',
+    of('draft', '/send'),
+    of('sent'),
+    of('refused'),
+    of('sent', '/reply'),
+    of('sent', '/report'),
+    of('answered', '/checklist'),
+    of('askedForId', '/identity'),
+    of('overdue', '/follow-up'),
+    '/requests/complaints',
+    `/requests/complaints/new?request=${requests.overdue.id}`,
+    `/requests/complaints/${complaint.id}`,
+    '/leaks',
+    '/leaks/add',
+    `/leaks/confirm/${address.id}`,
+    `/leaks/${leaks[0].id}`,
+    '/claims',
+    `/claims/${claims.open.id}`,
+    `/claims/${claims.joined.id}`,
+    ...['', '/details', '/email', '/password', '/two-step', '/sessions'].map(
+      (path) => `/profile${path}`,
+    ),
+  ];
+}
+
+/** Text that reaches past the side of the screen, or that its box cuts off. */
+function clippedTexts() {
+  const holdsText = (element) =>
+    [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
+  const isClipped = (element) => {
+    const { left, right, width } = element.getBoundingClientRect();
+    const spills = element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1;
+    return width > 1 && (spills || left < -1 || right > innerWidth + 1);
+  };
+  return [...document.querySelectorAll('app-root *:not(option, textarea)')]
+    .filter((element) => holdsText(element) && element.checkVisibility() && isClipped(element))
+    .map((element) => element.textContent.trim());
+}
+
+for (const { name, width, colorScheme, textSize, language = 'en' } of LOOKS) {
+  test.describe(name, () => {
+    test.use({
+      viewport: { width, height: 844 },
+      colorScheme,
+      isMobile: width < 1000,
+      locale: language,
+    });
+
+    test('every screen is accessible, and no text is clipped', async ({
+      page,
+      server,
+      standIn,
+      openAs,
+      front,
+    }) => {
+      test.setTimeout(600_000);
+      const sample = await fillSampleAccount(server, standIn, { language });
+      const address = await ok(
+        sample.user.post('/monitored-emails', { email: 'second@example.com' }),
+      );
+
+      let count = 0;
+      async function inspect(path) {
+        await page.goto(path);
+        if (textSize) await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+        await expect(front.getByRole('heading', { level: 1 })).toBeVisible();
+        await page.waitForLoadState('networkidle');
+        await settled(page);
+        if (process.env.SCREENSHOT_DIR) {
+          const file = `${name.replace(/\W+/g, '-')}-${String(count++).padStart(2, '0')}.png`;
+          await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${file}` });
+        }
+        expect.soft(await page.evaluate(clippedTexts), path).toEqual([]);
+        await test.step(path, () => expectAccessible(page));
+      }
+
+      for (const path of PUBLIC_PATHS) await inspect(path);
+      await openAs(sample.user);
+      for (const path of pathsOf(sample, address)) await inspect(path);
+    });
+  });
+}

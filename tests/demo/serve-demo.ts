@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createTransport } from '../../src/services/server/mail/transport.ts';
+import { PASSWORD } from '../support/client.ts';
+import { startLeakStandIn } from '../support/leaks.ts';
+import { startServer } from '../support/server.ts';
+import { fillSampleAccount } from './sample-account.ts';
+
+let sample;
+
+/** `/demo` signs the browser in to the sample account. Only this demo server has it. */
+function addRoutes(http) {
+  http.get('/demo', (_request, reply) =>
+    reply
+      .type('text/html')
+      .send('<!doctype html><title>Demo</title><script src="/demo.js"></script>'),
+  );
+  http.get('/demo.js', (_request, reply) =>
+    reply.type('text/javascript').send(`
+      localStorage.clear();
+      localStorage.setItem('CapacitorStorage.session:token', '${JSON.stringify(sample.user.token)}');
+      location.replace('/requests');`),
+  );
+}
+
+const standIn = await startLeakStandIn();
+const terminal = createTransport({});
+const server = await startServer(
+  { ...standIn.env, LOG_LEVEL: 'silent', OPERATOR_NAME: 'Demo (not a real service)' },
+  { addRoutes, onMail: (mail) => sample && terminal.send(mail) },
+);
+sample = await fillSampleAccount(server, standIn);
+
+console.log(`Open the demo: ${server.url}/demo
+Or sign in as ${sample.user.email} with the password ${PASSWORD}
+Its requests, leaks and sample claims are made up. Ctrl+C stops it and removes ${server.ctx.settings.DATA_DIR}`);
+
+await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+process.on('SIGINT', () => undefined);
+await Promise.all([server.stop(), standIn.close()]);
