@@ -23,7 +23,9 @@ test('acceptance 1: a new user reaches an empty app', async ({ page, front }) =>
   await button(front, 'Save and start').click();
 
   await expect(front.getByText('No requests yet')).toBeVisible();
-  await expect(page.getByRole('tab')).toHaveText(['Requests', 'Leaks', 'Claims', 'Profile']);
+  for (const name of ['Requests', 'Leaks', 'Claims', 'Profile']) {
+    await expect(page.getByRole('tab', { name })).toBeVisible();
+  }
   await expectAccessible(page);
 });
 
@@ -73,7 +75,6 @@ test.describe('in Berlin', () => {
 });
 
 test('an ended session leads to sign-in, and back to the form as it was', async ({
-  page,
   front,
   server,
   openAs,

@@ -8,6 +8,7 @@ import { startLeakStandIn } from '../support/leaks.ts';
 import { placesHolding, rowsMentioning } from '../support/stored-data.ts';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
   standIn: async ({}, use) => {
     const standIn = await startLeakStandIn();
     await use(standIn);

@@ -59,7 +59,7 @@ export class ProfilePage {
   }
 
   protected async switchReminders(toggle: IonToggle): Promise<void> {
-    const remindersOn = Boolean(toggle.checked);
+    const remindersOn = toggle.checked;
     await this.#feedback.attempt(() => this.account.change({ remindersOn }));
     toggle.checked = this.account.current().remindersOn;
   }
