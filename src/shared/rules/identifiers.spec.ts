@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { letterTextsOf } from '../../services/server/letter-texts.ts';
-import { freeIdentifier, identifierLines, startingIdentifiers } from './identifiers.ts';
+import { freeIdentifier, identifierLines, startingIdentifiers, withEmails } from './identifiers.ts';
 
 const english = letterTextsOf('en');
 const known = {
@@ -23,6 +23,16 @@ test('a company gets the address and what it needs, and no more', () => {
     'anna@example.com',
     'Date of birth: 1 February 1990',
   ]);
+});
+
+test("the addresses of a leak replace the account's", () => {
+  const start = startingIdentifiers([need('phone', true)], known);
+  expect(identifierLines(english, withEmails(start, ['a@example.com', 'b@example.com']))).toEqual([
+    'a@example.com',
+    'b@example.com',
+    'Phone number: 123',
+  ]);
+  expect(withEmails(start, [])).toEqual(start);
 });
 
 test('what the user types stays as it is', () => {

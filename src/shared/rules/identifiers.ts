@@ -27,6 +27,15 @@ export function startingIdentifiers(
   ];
 }
 
+/** Puts these addresses in place of the account's, as for a leak that was found under another. */
+export function withEmails(identifiers: Identifier[], emails: readonly string[]): Identifier[] {
+  return identifiers.flatMap((identifier) =>
+    identifier.kind === 'email' && emails.length > 0
+      ? emails.map((value) => ({ ...identifier, value }))
+      : identifier,
+  );
+}
+
 function lineOf(texts: LetterTexts, { kind, label, value }: Identifier): string {
   const name = kind === 'other' || kind === 'email' ? label : textOf(texts, `identifier.${kind}`);
   const isDay = kind === 'birthdate' && daySchema.safeParse(value).success;

@@ -6,6 +6,7 @@ import { AccountState } from '../../../../services/app/account/account.state.ts'
 import { CompaniesState } from '../../../../services/app/companies/companies.state.ts';
 import { DeviceBrowser } from '../../../../services/app/device/browser.ts';
 import { DeviceStorage } from '../../../../services/app/device/storage.ts';
+import { LeaksState } from '../../../../services/app/leaks/leaks.state.ts';
 import { LetterSender } from '../../../../services/app/letters/letter-sender.ts';
 import { letterLanguageOptions } from '../../../../services/app/letters/letter-texts.ts';
 import { Composer } from '../../../../services/app/requests/composer.ts';
@@ -17,6 +18,7 @@ import { KnownIdentifiers } from '../../../../services/app/requests/known-identi
 import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
 import { requestPath, RequestsState } from '../../../../services/app/requests/requests.state.ts';
 import { channelsFor, destinationOf, type Channel } from '../../../../shared/rules/channels.ts';
+import { withEmails } from '../../../../shared/rules/identifiers.ts';
 import { CompanyLabel } from '../../components/company-label.ts';
 import { FormError } from '../../components/form-error.ts';
 import { LetterPreview } from '../../components/letter-preview.ts';
@@ -49,6 +51,7 @@ import { IdentifierFields } from './identifier-fields.ts';
 export class ComposerPage {
   readonly #account = inject(AccountState);
   readonly #known = inject(KnownIdentifiers);
+  readonly #leaks = inject(LeaksState);
   readonly #nav = inject(NavController);
   readonly #papers = inject(RequestPapers);
   readonly #requests = inject(RequestsState);
@@ -71,11 +74,14 @@ export class ComposerPage {
   protected readonly back = this.draftId ? `${requestPath(this.draftId)}/send` : '/requests/new';
 
   protected readonly composer = new Composer(
-    `composer:${this.draftId || this.#companyId}:${this.#wishes.type}`,
+    `composer:${this.draftId || this.#companyId}:${this.#wishes.type}:${this.#wishes.leak}`,
     computed(() => {
       const [draft, company] = [this.#draft.value(), this.#company.value()];
       if (!company) return draft && compositionForDraft(draft);
-      const identifiers = this.#known.startWith(company.identifiers);
+      const identifiers = withEmails(
+        this.#known.startWith(company.identifiers),
+        this.#leaks.emailsIn(this.#wishes.leak),
+      );
       return compositionForCompany(company, this.#wishes, this.#account.current(), identifiers);
     }),
   );
