@@ -1,7 +1,7 @@
 import { unzipSync } from 'fflate';
 import { cacheFile } from '../../stand-ins/bridge/file-plugins.ts';
 import { attach, choose, pdfOfSize, picture } from '../../support/attachments.ts';
-import { expect, test } from '../../support/browser.ts';
+import { expect, settled, test } from '../../support/browser.ts';
 import { ok } from '../../support/client.ts';
 import { sentRequest } from '../../support/requests.ts';
 
@@ -97,4 +97,22 @@ test('a photo survives the app being closed behind the camera @android', async (
   await page.goto('/');
   await expect(page).toHaveURL(`/requests/${id}`);
   await expect(front.getByRole('button', { name: 'Remove photo.jpg' })).toHaveCount(1);
+});
+
+test('Back closes a sheet and stays on the screen @android', async ({
+  page,
+  server,
+  openAs,
+  phone,
+  front,
+}) => {
+  const user = await server.signUp();
+  const { id } = await sentRequest(user);
+  await openAs(user, `/requests/${id}`);
+  await front.getByRole('button', { name: 'Black out an ID photo' }).click();
+  await expect(page.getByRole('heading', { name: 'ID copy' })).toBeVisible();
+  await settled(page);
+  await phone.pressBack();
+  await expect(page.getByRole('heading', { name: 'ID copy' })).toBeHidden();
+  await expect(page).toHaveURL(`/requests/${id}`);
 });
