@@ -9,6 +9,15 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'unit', include: ['src/**/*.spec.ts'] } },
       { extends: true, test: { name: 'api', include: ['tests/api/**/*.spec.ts'] } },
+      ...['faults', 'install'].map((name) => ({
+        extends: true,
+        test: {
+          name,
+          include: [`tests/${name}/*.spec.ts`],
+          testTimeout: 1_800_000,
+          hookTimeout: 300_000,
+        },
+      })),
     ],
   },
 });

@@ -21,7 +21,9 @@ export async function everyCheck(): Promise<void> {
   await lint();
   await checkNativeProjects();
   await build();
-  await run('vitest', ['run'], { env: { TEST_DATABASE_URL: '' } });
+  await run('vitest', ['run', '--project', 'unit', '--project', 'api'], {
+    env: { TEST_DATABASE_URL: '' },
+  });
   const hasPostgres = Boolean(process.env['TEST_DATABASE_URL']);
   if (hasPostgres) await run('vitest', ['run', '--project', 'api']);
   await browserTests([]);

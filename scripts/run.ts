@@ -24,6 +24,10 @@ export async function run(
       ...env,
     },
   });
+  // Passed on and not obeyed, so that the program can clean up before this one ends.
+  const passOn = (signal: NodeJS.Signals): boolean => child.kill(signal);
+  process.on('SIGINT', passOn).on('SIGTERM', passOn);
   const [code] = (await once(child, 'exit')) as [number | null];
+  process.off('SIGINT', passOn).off('SIGTERM', passOn);
   if (code !== 0) throw new StepFailed(`Failed: ${[command, ...args].join(' ')}`);
 }

@@ -18,12 +18,22 @@ async function script(path: string, args: string[]): Promise<void> {
   await run('node', [path, ...args]);
 }
 
+async function suite(name: string, args: string[]): Promise<void> {
+  await build();
+  await run('vitest', ['run', '--project', name, '--no-file-parallelism', ...args]);
+}
+
 const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   build,
+  prepare: build,
+  demo: (args) => script('tests/demo/serve-demo.ts', args),
   dev,
   lint,
   test: everyCheck,
   'test:browser': browserTests,
+  'test:faults': (args) => suite('faults', args),
+  'test:install': (args) => suite('install', args),
+  fixture: (args) => run('node', ['tests/fixtures/write.ts', ...args]),
   'leak-stand-in': (args) => run('node', ['tests/stand-ins/serve-leak-stand-in.ts', ...args]),
   phone: (args) => run('node', ['scripts/phone/sync.ts', ...args]),
   bench: (args) => script('bench/main.ts', args),

@@ -41,7 +41,7 @@ export async function operationsOf(server) {
 }
 
 /** The least that a schema accepts, with `id` in every field that takes one. */
-function example(schema, id, name = '') {
+export function example(schema, id, name = '') {
   const [variant] = schema.anyOf ?? schema.oneOf ?? [];
   if (variant) return example(variant, id, name);
   if (schema.type === 'array') return [example(schema.items, id, name)];

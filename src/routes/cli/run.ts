@@ -1,5 +1,6 @@
 import { closeContext, openContext, type Context } from '../../services/server/context.ts';
-import { Failure, SetupError } from '../../services/server/failure.ts';
+import { isSqliteOutage } from '../../services/server/database/sqlite.ts';
+import { Failure, Outage, SetupError } from '../../services/server/failure.ts';
 import { seed } from '../../services/server/seed.ts';
 import { readSettings } from '../../services/server/settings.ts';
 import { describeProblem } from '../../services/server/texts.ts';
@@ -7,7 +8,7 @@ import { DEFAULT_LANGUAGE } from '../../shared/messages/languages.ts';
 
 /** Runs a command on the data that the environment's settings name. */
 export async function withContext(command: (ctx: Context) => Promise<void>): Promise<void> {
-  const ctx = await openContext(readSettings(process.env));
+  const ctx = await openContext(readSettings(process.env), { use: 'command' });
   try {
     await seed(ctx);
     await command(ctx);
@@ -16,7 +17,21 @@ export async function withContext(command: (ctx: Context) => Promise<void>): Pro
   }
 }
 
+/** The innermost cause in words. Unlike a log, the operator's terminal may show it. */
+export function causeOf(error: unknown): string {
+  if (error instanceof AggregateError) return causeOf(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  if (error.cause) return causeOf(error.cause);
+  return error instanceof Failure ? String(explain(error)) : error.message;
+}
+
 function explain(error: unknown): unknown {
+  if (error instanceof Outage || isSqliteOutage(error)) {
+    return `The database is unavailable: ${causeOf(error)}`;
+  }
+  if (error instanceof Failure && error.status >= 500 && error.cause) {
+    return `A service is unavailable: ${causeOf(error)}`;
+  }
   if (error instanceof Failure) {
     const { values, fields = {} } = error.extras;
     const lines = Object.entries(fields).map(

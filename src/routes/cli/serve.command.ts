@@ -1,23 +1,39 @@
 import type { Command } from 'commander';
-import { once } from 'node:events';
+import { collectDefaultMetrics } from 'prom-client';
+import { closeContext, openContext, type Context } from '../../services/server/context.ts';
 import { JOBS } from '../../services/server/jobs/jobs.ts';
 import { scheduleJobs } from '../../services/server/jobs/scheduler.ts';
+import { readSettings } from '../../services/server/settings.ts';
 import { withContext } from './run.ts';
 
-export function serve(): Promise<void> {
-  return withContext(async (ctx) => {
-    // Loaded here, so that the other commands start without Fastify.
-    const { buildHttp } = await import('../server/http/http.ts');
-    const { HOST, PORT, PUBLIC_URL, DATA_DIR, SMTP_URL } = ctx.settings;
-    const http = await buildHttp(ctx);
-    await http.listen({ host: HOST, port: PORT });
-    const stopJobs = scheduleJobs(ctx, JOBS);
-    console.log(`Data Rights runs at ${PUBLIC_URL}\nData folder: ${DATA_DIR}`);
-    if (!SMTP_URL) console.log('SMTP_URL is unset, so mail is printed here.');
+/** The listeners stay, as Ctrl-C arrives both from the terminal and from the launcher. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
 
-    await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-    await Promise.all([http.close(), stopJobs()]);
-  });
+async function serveUntilStopped(ctx: Context): Promise<void> {
+  // Loaded here, so that the other commands start without Fastify.
+  const { buildHttp } = await import('../server/http/http.ts');
+  const { drain } = await import('../server/http/load.ts');
+  const { HOST, PORT, PUBLIC_URL, DATA_DIR, SMTP_URL } = ctx.settings;
+  const http = await buildHttp(ctx);
+  collectDefaultMetrics({ register: ctx.metrics.registry });
+  const stopped = stopSignal();
+  await http.listen({ host: HOST, port: PORT });
+  const stopJobs = scheduleJobs(ctx, JOBS);
+  console.log(`Data Rights runs at ${PUBLIC_URL}\nData folder: ${DATA_DIR}`);
+  if (!SMTP_URL) console.log('SMTP_URL is unset, so mail is printed here.');
+
+  await stopped;
+  ctx.log.info('stopping');
+  await Promise.all([drain(http), stopJobs()]);
+}
+
+export async function serve(): Promise<void> {
+  // Migrating and seeding may take long, or wait for another replica, so they run as a command.
+  await withContext(() => Promise.resolve());
+  const ctx = await openContext(readSettings(process.env));
+  await serveUntilStopped(ctx).finally(() => closeContext(ctx));
 }
 
 export function serveCommand(program: Command): void {

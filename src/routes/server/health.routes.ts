@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import type { Context } from '../../services/server/context.ts';
-import { PUBLIC, type Api } from './http/api.ts';
+import { checkReadiness } from '../../services/server/readiness.ts';
+import { ADMIN, PUBLIC, type Api } from './http/api.ts';
 
-const healthSchema = z.object({ status: z.literal('ok'), companies: z.number() });
+const readySchema = z.object({ status: z.literal('ok') });
+const healthSchema = z.extend(readySchema, { companies: z.number() });
 
 export function healthRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -12,5 +14,29 @@ export function healthRoutes(api: Api, ctx: Context): void {
       schema: { summary: 'Whether the server runs', response: { 200: healthSchema } },
     },
     async () => ({ status: 'ok' as const, companies: await ctx.catalogue.size() }),
+  );
+
+  api.get(
+    '/admin/ready',
+    {
+      config: ADMIN,
+      schema: { summary: 'Whether this replica can take calls', response: { 200: readySchema } },
+    },
+    () => checkReadiness(ctx).then(() => ({ status: 'ok' as const })),
+  );
+
+  api.get(
+    '/admin/metrics',
+    {
+      config: ADMIN,
+      schema: {
+        summary: 'Metrics in the text format of Prometheus',
+        response: { 200: z.string() },
+      },
+    },
+    async (_request, reply) => {
+      const text = await ctx.metrics.report(ctx);
+      return reply.type(ctx.metrics.registry.contentType).send(text);
+    },
   );
 }

@@ -1,16 +1,16 @@
-import { chmodSync, mkdirSync } from 'node:fs';
 import type { DestinationStream } from 'pino';
 import { Catalogue } from './companies/catalogue.ts';
 import type { Core } from './core.ts';
-import { Database } from './database/database.ts';
+import { Database, type Use } from './database/database.ts';
 import { migrate } from './database/migrate.ts';
 import { openFileStore, type FileStore } from './files/file-store.ts';
 import { createLeakProvider, type LeakProvider } from './leak-providers/leak-provider.ts';
 import { createLog } from './log.ts';
 import { Outbox } from './mail/outbox.ts';
 import { createTransport, type MailTransport } from './mail/transport.ts';
+import { Metrics } from './metrics.ts';
 import { openVault } from './sealing/keyring.ts';
-import type { Settings } from './settings.ts';
+import { makeDataFolder, type Settings } from './settings.ts';
 
 /** The first argument of every use case. */
 export interface Context extends Core {
@@ -18,22 +18,23 @@ export interface Context extends Core {
   catalogue: Catalogue;
   files: FileStore;
   leakProvider: LeakProvider;
+  metrics: Metrics;
 }
 
 export interface Surroundings {
   now?: () => Date;
   logTo?: DestinationStream;
   transport?: MailTransport;
+  use?: Use;
 }
 
 export async function openContext(
   settings: Settings,
-  { now = () => new Date(), logTo = process.stderr, transport }: Surroundings = {},
+  { now = () => new Date(), logTo = process.stderr, transport, use = 'server' }: Surroundings = {},
 ): Promise<Context> {
-  mkdirSync(settings.DATA_DIR, { recursive: true });
-  chmodSync(settings.DATA_DIR, 0o700);
+  makeDataFolder(settings.DATA_DIR);
   const log = createLog(settings, logTo);
-  const db = new Database(settings, log);
+  const db = new Database(settings, log, use);
   try {
     await migrate(db);
     const core = { settings, db, log, now, vault: await openVault(settings, db) };
@@ -43,6 +44,7 @@ export async function openContext(
       catalogue: new Catalogue(core),
       files: openFileStore(core),
       leakProvider: createLeakProvider(core),
+      metrics: new Metrics(),
     };
   } catch (error) {
     await db.close();
@@ -51,6 +53,6 @@ export async function openContext(
 }
 
 export async function closeContext({ outbox, db }: Context): Promise<void> {
-  await outbox.idle();
+  await outbox.close();
   await db.close();
 }

@@ -34,3 +34,10 @@ export function found<Value>(value: Value | null | undefined): Value {
 
 /** A fault in how the server is set up. It is shown to the operator without a stack. */
 export class SetupError extends Error {}
+
+/** The database cannot be reached just now. It is no `Failure`, which use cases may catch. */
+export class Outage extends Error {
+  constructor(cause: unknown) {
+    super('The database is unavailable.', { cause });
+  }
+}

@@ -1,5 +1,5 @@
 import envPaths from 'env-paths';
-import { existsSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { isIPv4, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod/mini';
@@ -28,6 +28,7 @@ const environmentSchema = z.object({
     z.string().check(z.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
   ),
   MASTER_KEY: secret(32),
+  NEW_MASTER_KEY: secret(32),
   ADMIN_TOKEN: text,
   SMTP_URL: urlOf(/^smtps?$/, 'must be an smtp:// or smtps:// address'),
   MAIL_FROM: text,
@@ -42,6 +43,7 @@ const environmentSchema = z.object({
   HIBP_API_KEY: text,
   TRUST_PROXY: z._default(z.stringbool('must be true or false'), false),
   RATE_LIMIT_FACTOR: z._default(numberFrom(0.01, 1e9), 1),
+  MAX_CALLS_AT_ONCE: z._default(numberFrom(1, 100_000), 256),
   LOG_LEVEL: z._default(
     z.enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -74,13 +76,19 @@ export type Settings = z.infer<typeof environmentSchema> & {
   LEAK_PROVIDER: 'xposedornot' | 'hibp';
 };
 
-function isLoopback(host: string): boolean {
+export function isLoopback(host: string): boolean {
   return ['localhost', '::1', '[::1]'].includes(host) || (isIPv4(host) && host.startsWith('127.'));
 }
 
 function defaultDataDir(): string {
   const isCheckout = existsSync(packagePath('angular.json'));
   return isCheckout ? packagePath('.data') : envPaths('gdpr-data-rights', { suffix: '' }).data;
+}
+
+/** Only its owner can read it. */
+export function makeDataFolder(path: string): void {
+  mkdirSync(path, { recursive: true });
+  chmodSync(path, 0o700);
 }
 
 function missingSettings(settings: Settings): string[] {

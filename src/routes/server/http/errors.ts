@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Failure } from '../../../services/server/failure.ts';
+import { isSqliteOutage } from '../../../services/server/database/sqlite.ts';
+import { Failure, Outage } from '../../../services/server/failure.ts';
 import { describeProblem } from '../../../services/server/texts.ts';
 import type { ErrorBody } from '../../../shared/contracts/errors.ts';
 import { interfaceLanguageFor } from '../../../shared/messages/languages.ts';
@@ -10,7 +11,7 @@ export function languageOf(request: FastifyRequest): string {
 
 function asFailure(error: FastifyError | Failure): Failure {
   if (error instanceof Failure) return error;
-  const status = error.statusCode ?? 500;
+  const status = error.statusCode ?? (error instanceof Outage || isSqliteOutage(error) ? 503 : 500);
   if (status === 404) return new Failure(status, 'not_found');
   if (status === 413) return new Failure(status, 'body_too_large');
   if (status === 429) return new Failure(status, 'rate_limited');
@@ -25,7 +26,8 @@ export function sendError(
 ): void {
   const { status, code, extras } = asFailure(error);
   const { values, fields, details, retryAfterSeconds, cause } = extras;
-  if (status >= 500) request.log.error({ err: cause, code }, 'call failed');
+  // Shed calls have no cause and are only counted, as a line for each would add to the load.
+  if (status >= 500 && cause) request.log.error({ err: cause, code }, 'call failed');
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   const language = languageOf(request);
   const body: ErrorBody = { code, message: describeProblem(language, { code, values }), details };

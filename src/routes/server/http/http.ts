@@ -1,18 +1,20 @@
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../../../services/server/context.ts';
-import { MINUTE } from '../../../utils/instant.ts';
+import { MINUTE, SECOND } from '../../../utils/instant.ts';
 import { RESOURCES } from '../resources.ts';
 import { guardAccess } from './access.ts';
 import type { Api } from './api.ts';
 import { vouchForPhoneApps } from './app-links.ts';
 import { languageOf, sendError } from './errors.ts';
 import { validateInput } from './input.ts';
+import { shedLoad } from './load.ts';
 import { describeApi } from './openapi.ts';
 import { limitRate, protectOrigin } from './protection.ts';
 import { serveWebApp } from './web-app.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const MAX_CONNECTIONS = 10_000;
 
 async function serveApi(api: Api, ctx: Context): Promise<void> {
   api.decorateRequest('language', {
@@ -21,11 +23,14 @@ async function serveApi(api: Api, ctx: Context): Promise<void> {
     },
   });
   await limitRate(api, ctx.settings);
+  shedLoad(api, ctx);
   guardAccess(api, ctx);
   validateInput(api);
   // The route's pattern, as the address itself may hold search text.
   api.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log.debug({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'call');
+    const route = routeOptions.url;
+    ctx.metrics.calls.observe({ method, route, status: statusCode }, elapsedTime / SECOND);
+    log.debug({ method, route, statusCode, ms: Math.round(elapsedTime) }, 'call');
     done();
   });
   await describeApi(api);
@@ -39,10 +44,13 @@ export async function buildHttp(ctx: Context): Promise<Api> {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 5 * MINUTE,
+    // A call that arrives on an open connection during the drain is still answered.
+    return503OnClosing: false,
     // One hop only: whatever stands earlier in X-Forwarded-For was written by the caller.
     trustProxy: ctx.settings.TRUST_PROXY && ((_address, hop) => hop === 0),
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
+  http.server.maxConnections = MAX_CONNECTIONS;
   http.setErrorHandler(sendError);
   await protectOrigin(http, ctx.settings);
   await http.register((api: Api) => serveApi(api, ctx), { prefix: '/api' });

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { removeAttachments } from '../attachments/attachments.service.ts';
 import type { Context } from '../context.ts';
 import type { Core } from '../core.ts';
@@ -6,7 +5,7 @@ import type { User } from './user.ts';
 
 /** SQLite keeps old pages, and so a deleted user's key, in its write-ahead log until this runs. */
 export async function scrubDeleted({ db }: Core): Promise<void> {
-  if (db.kind === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(db.sql);
+  await db.emptyJournal();
 }
 
 /**

@@ -3,12 +3,16 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { Failure } from '../failure.ts';
 import type { Settings } from '../settings.ts';
-import { postgresDialect, sqliteDialect } from './dialects.ts';
+import { postgresDialect } from './postgres.ts';
+import { SQLITE_FILE, sqliteDialect } from './sqlite.ts';
 import type { Tables } from './tables.ts';
 
 /** The database or a transaction on it. */
 export type Sql = Kysely<Tables>;
 export type Trx = Transaction<Tables>;
+
+/** A server gives up on a slow query, a command waits, and a backup is only read. */
+export type Use = 'server' | 'command' | 'backup';
 
 /**
  * Inside a transaction use only its handle: on SQLite `sql` would wait for ever. Await no
@@ -19,11 +23,15 @@ export class Database {
   readonly kind: 'sqlite' | 'postgres';
   readonly #followUps = new WeakMap<Trx, (() => void)[]>();
 
-  constructor({ DATABASE_URL, DATA_DIR }: Settings, log: Logger) {
+  constructor(
+    { DATABASE_URL, DATA_DIR }: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
+    log: Logger,
+    use: Use,
+  ) {
     this.kind = DATABASE_URL ? 'postgres' : 'sqlite';
     const dialect = DATABASE_URL
-      ? postgresDialect(DATABASE_URL, log)
-      : sqliteDialect(join(DATA_DIR, 'data-rights.sqlite'));
+      ? postgresDialect(DATABASE_URL, log, use === 'server')
+      : sqliteDialect(join(DATA_DIR, SQLITE_FILE), use === 'backup');
     this.sql = new Kysely<Tables>({ dialect });
   }
 
@@ -47,12 +55,33 @@ export class Database {
     });
   }
 
+  /** Reads the data of one instant, and keeps no writer waiting. */
+  snapshot<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {
+    const transaction = this.sql.transaction().setAccessMode('read only');
+    return transaction.setIsolationLevel('repeatable read').execute(work);
+  }
+
+  /** Empties SQLite's write-ahead log, unless a backup is reading: waiting would stop the server. */
+  async emptyJournal(): Promise<void> {
+    if (this.kind !== 'sqlite') return;
+    await this.sql.connection().execute(async (connection) => {
+      await sql`pragma busy_timeout=0`.execute(connection);
+      await sql`pragma wal_checkpoint(truncate)`
+        .execute(connection)
+        .finally(() => sql`pragma busy_timeout=5000`.execute(connection));
+    });
+  }
+
   afterCommit(trx: Trx, followUp: () => void): void {
     this.#followUps.get(trx)?.push(followUp);
   }
 
   close(): Promise<void> {
     return this.sql.destroy();
+  }
+
+  [Symbol.asyncDispose](): Promise<void> {
+    return this.close();
   }
 
   async #transact<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { Migrator } from 'kysely/migration';
+import { SetupError } from '../failure.ts';
 import type { Database } from './database.ts';
 import * as core from './migrations/001-core.ts';
 import * as account from './migrations/002-account.ts';
@@ -20,8 +22,21 @@ const MIGRATIONS = {
   '008-claims': claims,
 };
 
-export async function migrate(db: Database): Promise<void> {
+/** The name of the last migration that has run, if any has. */
+export async function schemaVersionOf(db: Database): Promise<string | undefined> {
+  const tables = await db.sql.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return undefined;
+  const last = sql<{ name: string }>`select name from kysely_migration order by name desc limit 1`;
+  const version = (await last.execute(db.sql)).rows[0]?.name;
+  if (version === undefined || version in MIGRATIONS) return version;
+  throw new SetupError('This data was written by a newer release of Data Rights. Use that one.');
+}
+
+/** Up to `version`, or to the latest. Replicas that start together take turns. */
+export async function migrate(db: Database, version?: string): Promise<void> {
+  if ((await schemaVersionOf(db)) === (version ?? Object.keys(MIGRATIONS).at(-1))) return;
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db: db.sql, provider }).migrateToLatest();
+  const migrator = new Migrator({ db: db.sql, provider });
+  const { error } = await (version ? migrator.migrateTo(version) : migrator.migrateToLatest());
   if (error instanceof Error) throw error;
 }

@@ -5,7 +5,7 @@ import { storeUnavailable } from './store-unavailable.ts';
 import type { Bytes, FileStore } from './store.ts';
 
 /** A new name is durable only once its folder is synced. Windows has no such call. */
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   if (process.platform === 'win32') return;
   await using folder = await open(path);
   await folder.sync();

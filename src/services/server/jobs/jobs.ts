@@ -18,7 +18,11 @@ export const JOBS: Job[] = [
   ...companyJobs,
   ...leakJobs,
   { name: 'endedLimits', schedule: DAILY, run: removeEndedLimits },
-  { name: 'mail', schedule: '*/20 * * * * *', run: ({ outbox }) => outbox.deliver() },
+  {
+    name: 'mail',
+    schedule: '*/20 * * * * *',
+    run: ({ outbox }, stopping) => outbox.deliver(stopping),
+  },
 ];
 
 /** Runs the daily jobs now, and gives what each did. */

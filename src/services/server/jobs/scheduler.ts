@@ -10,8 +10,10 @@ export function scheduleJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
   async function attempt({ name, run }: Job): Promise<void> {
     try {
       const count = await run(ctx, stopping.signal);
+      ctx.metrics.jobSuccess.setToCurrentTime({ job_name: name });
       if (count > 0) ctx.log.info({ job: name, count }, 'job done');
     } catch (err) {
+      ctx.metrics.jobFailures.inc({ job_name: name });
       ctx.log.error({ job: name, err }, 'job failed');
     }
   }

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import type { Values } from '../../../utils/format.ts';
-import { after, HOUR, MINUTE } from '../../../utils/instant.ts';
+import { after, HOUR, MINUTE, SECOND } from '../../../utils/instant.ts';
 import { findUser, type User } from '../account/user.ts';
 import type { Core } from '../core.ts';
 import type { CoreTables } from '../database/core.tables.ts';
 import type { Trx } from '../database/database.ts';
 import { translate } from '../texts.ts';
-import type { Mail, MailTransport } from './transport.ts';
+import { concernsOneMail, type Mail, type MailTransport } from './transport.ts';
 
 const BATCH = 100;
+const CLOSING_MS = 3 * SECOND;
 
 interface Order {
   /** Its texts are `mail.<kind>.subject` and `mail.<kind>.body`, which may use `{appUrl}`. */
@@ -24,6 +25,7 @@ export class Outbox {
   readonly #core: Core;
   readonly #transport: MailTransport;
   readonly #inTurn = pLimit(1);
+  readonly #closing = new AbortController();
 
   constructor(core: Core, transport: MailTransport) {
     this.#core = core;
@@ -55,15 +57,17 @@ export class Outbox {
     });
   }
 
-  /** Sends what is due and gives the count. A failure ends the round; the mail job starts the next. */
-  deliver(): Promise<number> {
+  /** Sends what is due and gives the count. An outage ends the round; the mail job starts the next. */
+  deliver(stopping = this.#closing.signal): Promise<number> {
     return this.#inTurn(async () => {
       let sent = 0;
       for (let due = await this.#due(); due.length > 0; due = await this.#due()) {
         for (const row of due) {
+          if (stopping.aborted || this.#closing.signal.aborted) return sent;
           if (!(await this.#claim(row))) continue;
-          if (!(await this.#send(row))) return sent;
-          sent += 1;
+          const outcome = await this.#send(row);
+          if (outcome === 'outage') return sent;
+          if (outcome === 'sent') sent += 1;
         }
       }
       return sent;
@@ -72,6 +76,13 @@ export class Outbox {
 
   idle(): Promise<void> {
     return this.#inTurn(() => undefined);
+  }
+
+  /** Gives the queue a moment, and then leaves the rest of it to the next start. */
+  async close(): Promise<void> {
+    const timer = setTimeout(() => this.#closing.abort(), CLOSING_MS);
+    await this.idle();
+    clearTimeout(timer);
   }
 
   #due(): Promise<CoreTables['outbox'][]> {
@@ -100,16 +111,17 @@ export class Outbox {
     return numUpdatedRows > 0;
   }
 
-  async #send(row: CoreTables['outbox']): Promise<boolean> {
+  /** A refused mail stays, as a server that is wrongly set up refuses "for good" too. */
+  async #send(row: CoreTables['outbox']): Promise<'sent' | 'refused' | 'outage'> {
     const { db, log } = this.#core;
     const user = await findUser(this.#core, db.sql, row.userId);
     try {
       if (user) await this.#transport.send(user.sealer.unseal<Mail>('outbox', row));
     } catch (err) {
       log.warn({ err, attempts: row.attempts + 1 }, 'could not send a mail');
-      return false;
+      return concernsOneMail(err) ? 'refused' : 'outage';
     }
     await db.sql.deleteFrom('outbox').where('id', '=', row.id).execute();
-    return true;
+    return 'sent';
   }
 }

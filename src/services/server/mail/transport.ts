@@ -1,6 +1,6 @@
-import nodemailer from 'nodemailer';
+import nodemailer, { type Transporter } from 'nodemailer';
 import { SECOND } from '../../../utils/instant.ts';
-import type { Settings } from '../settings.ts';
+import { isLoopback, type Settings } from '../settings.ts';
 
 export interface Mail {
   to: string;
@@ -21,14 +21,29 @@ const terminal: MailTransport = {
   },
 };
 
-export function createTransport({ SMTP_URL, MAIL_FROM }: Settings): MailTransport {
-  if (!SMTP_URL) return terminal;
-  const smtp = nodemailer.createTransport({
-    url: SMTP_URL,
+export function connectSmtp(address: string): Transporter {
+  const url = new URL(address);
+  const defaults = {
     connectionTimeout: 10 * SECOND,
     greetingTimeout: 10 * SECOND,
     socketTimeout: 20 * SECOND,
-  });
+    requireTLS: url.password !== '' && !isLoopback(url.hostname),
+  };
+  for (const [name, value] of Object.entries(defaults)) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
+  }
+  return nodemailer.createTransport(url.href);
+}
+
+/** The server has refused this mail's recipient or content, and may well take the next mail. */
+export function concernsOneMail(error: unknown): boolean {
+  const { code, command } = error as { code?: string; command?: string };
+  return code === 'EMESSAGE' || (code === 'EENVELOPE' && command !== 'MAIL FROM');
+}
+
+export function createTransport({ SMTP_URL, MAIL_FROM }: Settings): MailTransport {
+  if (!SMTP_URL) return terminal;
+  const smtp = connectSmtp(SMTP_URL);
   return {
     async send({ to, subject, text }) {
       await smtp.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text });

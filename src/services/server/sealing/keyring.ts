@@ -1,40 +1,54 @@
-import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import type { Database } from '../database/database.ts';
+import type { Database, Sql } from '../database/database.ts';
 import { SetupError } from '../failure.ts';
 import type { Settings } from '../settings.ts';
-import { KEY_BYTES } from './cipher.ts';
+import { KeyFile, newSecret } from './key-file.ts';
 import { MasterKey } from './master-key.ts';
 import { Vault } from './vault.ts';
 
-function masterSecret({ MASTER_KEY, DATA_DIR }: Settings, hasData: boolean): string {
-  if (MASTER_KEY) return MASTER_KEY;
-  const file = join(DATA_DIR, 'master.key');
-  if (!existsSync(file)) {
-    if (hasData) {
-      throw new SetupError(`The data is sealed, but MASTER_KEY is unset and ${file} is missing.`);
-    }
-    writeFileSync(file, `${randomBytes(KEY_BYTES).toString('hex')}\n`, {
-      mode: 0o600,
-      flush: true,
-    });
+export async function readLookupKey(sql: Sql): Promise<Buffer | undefined> {
+  return (await sql.selectFrom('keyring').select('wrappedKey').executeTakeFirst())?.wrappedKey;
+}
+
+function opens(secret: string | undefined, lookupKey: Buffer): secret is string {
+  try {
+    return secret !== undefined && new MasterKey(secret).unwrap('lookup', lookupKey).length > 0;
+  } catch {
+    return false;
   }
-  return readFileSync(file, 'utf8').trim();
+}
+
+/** The key of the settings or the key file, provided that the data was sealed with it. */
+export async function masterKeyFor(settings: Settings, lookupKey: Buffer): Promise<MasterKey> {
+  const file = new KeyFile(settings.DATA_DIR);
+  // A rotation that was cut off after its commit.
+  if (!settings.MASTER_KEY && opens(file.staged(), lookupKey)) await file.adoptStaged();
+  const secret = settings.MASTER_KEY ?? file.current();
+  if (secret === undefined) {
+    throw new SetupError(
+      `The data is sealed, but MASTER_KEY is unset and ${file.path} is missing.`,
+    );
+  }
+  if (opens(secret, lookupKey)) return new MasterKey(secret);
+  throw new SetupError('The master key is not the one that this data was sealed with.');
+}
+
+async function firstSecret({ MASTER_KEY, DATA_DIR }: Settings): Promise<string> {
+  const file = new KeyFile(DATA_DIR);
+  const given = MASTER_KEY ?? file.current();
+  if (given) return given;
+  const secret = newSecret();
+  await file.stage(secret);
+  await file.adoptStaged();
+  return secret;
 }
 
 export function openVault(settings: Settings, db: Database): Promise<Vault> {
   return db.exclusively('keyring', async (trx) => {
-    const stored = await trx.selectFrom('keyring').select('wrappedKey').executeTakeFirst();
-    const masterKey = new MasterKey(masterSecret(settings, stored !== undefined));
-    const wrappedKey = stored?.wrappedKey ?? masterKey.wrap('lookup');
-    if (!stored) await trx.insertInto('keyring').values({ name: 'lookup', wrappedKey }).execute();
-    try {
-      return new Vault(masterKey, wrappedKey);
-    } catch (cause) {
-      throw new SetupError('The master key is not the one that this data was sealed with.', {
-        cause,
-      });
-    }
+    const stored = await readLookupKey(trx);
+    if (stored) return new Vault(await masterKeyFor(settings, stored), stored);
+    const masterKey = new MasterKey(await firstSecret(settings));
+    const wrappedKey = masterKey.wrap('lookup');
+    await trx.insertInto('keyring').values({ name: 'lookup', wrappedKey }).execute();
+    return new Vault(masterKey, wrappedKey);
   });
 }

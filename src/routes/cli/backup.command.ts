@@ -1,0 +1,46 @@
+import type { Command } from 'commander';
+import { backUp, type Copied, type Errand } from '../../services/server/backup/backup.service.ts';
+import { move, restore } from '../../services/server/backup/restore.service.ts';
+import { createLog } from '../../services/server/log.ts';
+import { readSettings } from '../../services/server/settings.ts';
+import { showProgress } from './progress.ts';
+
+async function copy(work: (errand: Errand) => Promise<Copied>, advice: string): Promise<void> {
+  const settings = readSettings(process.env);
+  const log = createLog(settings, process.stderr);
+  const { records, files, missing } = await work({ settings, log, progress: showProgress() });
+  console.log(`Copied records: ${records}, files: ${files}.\n${advice}`);
+  if (missing.length === 0) return;
+  console.error(`The source has lost these files. All else was copied.\n${missing.join('\n')}`);
+  process.exitCode = 1;
+}
+
+export function backupCommand(program: Command): void {
+  program
+    .command('backup <folder>')
+    .description('copy every record and file to a new folder, also while the server runs')
+    .action((folder: string) =>
+      copy(
+        (errand) => backUp(errand, folder),
+        'The master key is not in the backup, which is useless without it. Keep it elsewhere.\n' +
+          'Delete this backup within 30 days, as it holds accounts that may be deleted by then.',
+      ),
+    );
+
+  program
+    .command('restore <folder>')
+    .description('check the master key and a backup, and bring it into an unused database')
+    .action((folder: string) =>
+      copy((errand) => restore(errand, folder), 'The server can be started.'),
+    );
+
+  program
+    .command('move')
+    .description('copy from SQLite and disk in DATA_DIR to DATABASE_URL and S3_BUCKET')
+    .action(() =>
+      copy(
+        move,
+        'Start the server with these settings, then delete what was copied from DATA_DIR.',
+      ),
+    );
+}

@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import { existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Core } from '../core.ts';
+import { Database } from '../database/database.ts';
+import { SQLITE_FILE } from '../database/sqlite.ts';
+import { SetupError } from '../failure.ts';
+import { openFileStore } from '../files/file-store.ts';
+import type { FileStore } from '../files/store.ts';
+import type { Progress } from '../progress.ts';
+import { makeDataFolder, type Settings } from '../settings.ts';
+import { writeChecksums } from './checksums.ts';
+import { copyFiles, type CopiedFiles } from './copy-files.ts';
+import { copyRows } from './copy-rows.ts';
+
+export interface Errand extends Pick<Core, 'settings' | 'log'> {
+  progress: Progress;
+}
+
+export interface Copied extends CopiedFiles {
+  records: number;
+}
+
+/** A backup has the layout of a data folder: SQLite, and files on disk. */
+export function storeIn(folder: string, settings: Settings): FileStore {
+  return openFileStore({ settings: { ...settings, DATA_DIR: folder, S3_BUCKET: undefined } });
+}
+
+export function requireSqliteIn(folder: string): void {
+  if (!existsSync(join(folder, SQLITE_FILE))) throw new SetupError(`${folder} holds no database.`);
+}
+
+/** An attachment that was deleted while the files were copied goes from the backup too. */
+async function withoutDeleted(live: Database, copy: Database, copied: Copied): Promise<Copied> {
+  const missing: string[] = [];
+  for (const key of copied.missing) {
+    const query = copy.sql.selectFrom('attachments').select('id').where('storageKey', '=', key);
+    const { id } = await query.executeTakeFirstOrThrow();
+    const kept = live.sql.selectFrom('attachments').select('id').where('id', '=', id);
+    if (await kept.executeTakeFirst()) missing.push(key);
+    else await copy.sql.deleteFrom('attachments').where('id', '=', id).execute();
+  }
+  return { ...copied, missing, records: copied.records - copied.missing.length + missing.length };
+}
+
+async function fill(folder: string, { settings, log, progress }: Errand): Promise<Copied> {
+  await using live = new Database(settings, log, 'command');
+  await using copy = new Database({ DATA_DIR: folder }, log, 'command');
+  const records = await copyRows(live, copy, progress);
+  const [from, to] = [openFileStore({ settings }), storeIn(folder, settings)];
+  const files = await copyFiles(copy, from, to, progress);
+  const copied = await withoutDeleted(live, copy, { records, ...files });
+  // Without a write-ahead log it is one file, which opens on read-only media too.
+  await sql`pragma journal_mode=delete`.execute(copy.sql);
+  return copied;
+}
+
+/** Changes nothing in the source, not even an old schema, and needs no key. */
+export async function backUp(errand: Errand, folder: string): Promise<Copied> {
+  if (!errand.settings.DATABASE_URL) requireSqliteIn(errand.settings.DATA_DIR);
+  mkdirSync(folder, { recursive: true });
+  if (readdirSync(folder).length > 0) throw new SetupError(`${folder} is not empty.`);
+  makeDataFolder(folder);
+  const copied = await fill(folder, errand);
+  await writeChecksums(folder, copied.files, errand.progress);
+  return copied;
+}

@@ -1,0 +1,70 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { requireAlone } from '../database/alone.ts';
+import { Database } from '../database/database.ts';
+import { migrate, schemaVersionOf } from '../database/migrate.ts';
+import { countRows } from '../database/pages.ts';
+import { SetupError } from '../failure.ts';
+import { openFileStore } from '../files/file-store.ts';
+import { masterKeyFor, readLookupKey } from '../sealing/keyring.ts';
+import { makeDataFolder } from '../settings.ts';
+import { requireSqliteIn, storeIn, type Copied, type Errand } from './backup.service.ts';
+import { requireFinished, verifyChecksums } from './checksums.ts';
+import { copyFiles } from './copy-files.ts';
+import { copyRows } from './copy-rows.ts';
+
+const NO_FILES = { files: 0, missing: [] };
+
+async function requireKey({ settings }: Errand, source: Database): Promise<void> {
+  const lookupKey = await readLookupKey(source.sql).catch(() => undefined);
+  if (!lookupKey) throw new SetupError('The database is damaged, or is not one of Data Rights.');
+  await masterKeyFor(settings, lookupKey);
+}
+
+/** A database that a server has only seeded counts as unused. */
+async function requireUnused(target: Database, source: Database): Promise<void> {
+  await requireAlone(target);
+  const version = await schemaVersionOf(target);
+  if (!version) return;
+  const isUsed =
+    (await countRows(target.sql, 'users')) + (await countRows(target.sql, 'adminActions')) > 0;
+  if (isUsed || version > ((await schemaVersionOf(source)) ?? '')) {
+    throw new SetupError('The target database has been used, and is left as it is. Use a new one.');
+  }
+}
+
+/** Files come before rows, so that a run that fails leaves an unused target and can be repeated. */
+async function fillTarget(errand: Errand, source: Database, folder?: string): Promise<Copied> {
+  const { settings, log, progress } = errand;
+  makeDataFolder(settings.DATA_DIR);
+  await using target = new Database(settings, log, 'command');
+  await requireUnused(target, source);
+  const files = folder
+    ? await copyFiles(source, storeIn(folder, settings), openFileStore(errand), progress)
+    : NO_FILES;
+  const records = await copyRows(source, target, progress);
+  await migrate(target);
+  return { records, ...files };
+}
+
+export async function restore(errand: Errand, folder: string): Promise<Copied> {
+  requireFinished(folder);
+  await using backup = new Database({ DATA_DIR: folder }, errand.log, 'backup');
+  await requireKey(errand, backup);
+  const files = await countRows(backup.sql, 'attachments').catch(() => 0);
+  await verifyChecksums(folder, files, errand.progress);
+  return await fillTarget(errand, backup, folder);
+}
+
+/** Copies the data folder's records to PostgreSQL, and with a bucket its files to S3. */
+export async function move(errand: Errand): Promise<Copied> {
+  const { DATA_DIR, DATABASE_URL, S3_BUCKET } = errand.settings;
+  if (!DATABASE_URL)
+    throw new SetupError('Set DATABASE_URL to the PostgreSQL database to move to.');
+  requireSqliteIn(DATA_DIR);
+  await using source = new Database({ DATA_DIR }, errand.log, 'command');
+  await requireKey(errand, source);
+  await requireAlone(source);
+  const movesFiles = S3_BUCKET && existsSync(join(DATA_DIR, 'files'));
+  return await fillTarget(errand, source, movesFiles ? DATA_DIR : undefined);
+}

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import type { Sql } from './database.ts';
+
+const PAGE_SIZE = 500;
+
+export async function countRows(db: Sql, table: string): Promise<number> {
+  const counted = sql<{ count: number }>`select count(*) as count from ${sql.id(table)}`;
+  return (await counted.execute(db)).rows[0]?.count ?? 0;
+}
+
+/** Every row of a table, in the order of its key. A table without one comes as a single page. */
+export async function* pagesOf<Row extends Record<string, unknown>>(
+  db: Sql,
+  table: string,
+  key: (keyof Row & string)[],
+): AsyncGenerator<Row[]> {
+  const columns = sql.join(key.map((column) => sql.id(column)));
+  const order = key.length > 0 ? sql`order by ${columns} limit ${PAGE_SIZE}` : sql``;
+  for (let rest = sql``; ;) {
+    const { rows } = await sql<Row>`select * from ${sql.id(table)} ${rest} ${order}`.execute(db);
+    const last = rows.at(-1);
+    if (last) yield rows;
+    if (!last || key.length === 0) return;
+    rest = sql`where (${columns}) > (${sql.join(key.map((column) => last[column]))})`;
+  }
+}
