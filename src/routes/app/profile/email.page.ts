@@ -1,35 +1,25 @@
 import { Component, inject, signal } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
 import { Form } from '../../../services/app/form.ts';
 import { emailChangeSchema } from '../../../shared/contracts/auth.contract.ts';
-import { FormError } from '../components/form-error.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 import { TerminalNotice } from '../welcome/terminal-notice.ts';
 import { PasswordField } from './password-field.ts';
 
 @Component({
   selector: 'app-email-page',
-  imports: [
-    FormError,
-    IonButton,
-    Notice,
-    Page,
-    PasswordField,
-    TerminalNotice,
-    TextField,
-    TranslocoPipe,
-  ],
+  imports: [Notice, Page, PasswordField, ShortForm, TerminalNotice, TextField, TranslocoPipe],
   template: `
     <app-page back="/profile" [heading]="'security.changeEmail' | transloco">
       <p class="soft">
         {{ 'security.emailIntro' | transloco: { email: account.current().email } }}
       </p>
-      <form class="stack" novalidate (submit)="$event.preventDefault(); send()">
+      <app-short-form [form]="form" [action]="'recovery.send' | transloco" (submitted)="send()">
         <app-text-field
           kind="email"
           autocomplete="email"
@@ -37,11 +27,7 @@ import { PasswordField } from './password-field.ts';
           [label]="'security.newEmail' | transloco"
         />
         <app-password-field [field]="form.fields.password" />
-        <app-form-error [message]="form.error()" />
-        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
-          'recovery.send' | transloco
-        }}</ion-button>
-      </form>
+      </app-short-form>
       @if (sentTo(); as email) {
         <app-notice tone="success" role="status">
           <p>{{ 'verify.sent' | transloco: { email } }}</p>

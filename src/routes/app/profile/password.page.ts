@@ -1,6 +1,5 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { SecurityState } from '../../../services/app/account/security.state.ts';
@@ -8,18 +7,18 @@ import { Feedback } from '../../../services/app/feedback.ts';
 import { Form } from '../../../services/app/form.ts';
 import { Language } from '../../../services/app/language.ts';
 import { passwordChangeSchema } from '../../../shared/contracts/auth.contract.ts';
-import { FormError } from '../components/form-error.ts';
 import { Page } from '../components/page.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 import { PasswordField } from './password-field.ts';
 
 @Component({
   selector: 'app-password-page',
-  imports: [FormError, IonButton, Page, PasswordField, RouterLink, TextField, TranslocoPipe],
+  imports: [Page, PasswordField, RouterLink, ShortForm, TextField, TranslocoPipe],
   template: `
     <app-page back="/profile" [heading]="'security.changePassword' | transloco">
       <p class="soft">{{ 'security.endsOthers' | transloco }}</p>
-      <form class="stack" novalidate (submit)="$event.preventDefault(); save()">
+      <app-short-form [form]="form" [action]="'common.save' | transloco" (submitted)="save()">
         <app-password-field [field]="form.fields.password" />
         <app-text-field
           kind="password"
@@ -28,12 +27,8 @@ import { PasswordField } from './password-field.ts';
           [label]="'security.newPassword' | transloco"
           [hint]="'welcome.passwordHint' | transloco"
         />
-        <app-form-error [message]="form.error()" />
-        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
-          'common.save' | transloco
-        }}</ion-button>
-        <a class="link" routerLink="/forgot-password">{{ 'recovery.forgot' | transloco }}</a>
-      </form>
+        <a after class="link" routerLink="/forgot-password">{{ 'recovery.forgot' | transloco }}</a>
+      </app-short-form>
     </app-page>
   `,
 })

@@ -35,8 +35,8 @@
     </div>
     <app-reminder-banner />
     <app-crash-reports-switch />
-    <app-language-picker />
   </section>
+  <app-language-picker />
 
   <section class="stack tight">
     <h2>{{ 'profile.yourData' | transloco }}</h2>

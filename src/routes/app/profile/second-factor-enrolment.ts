@@ -1,5 +1,4 @@
 import { Component, computed, inject, output, signal } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { renderSVG } from 'uqr';
 import { SecurityState } from '../../../services/app/account/security.state.ts';
@@ -9,17 +8,21 @@ import {
   secondFactorCodeSchema,
   type SecondFactorSetup,
 } from '../../../shared/contracts/auth.contract.ts';
-import { FormError } from '../components/form-error.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 import { CopyButton } from './copy-button.ts';
 import { PasswordField } from './password-field.ts';
 
 @Component({
   selector: 'app-second-factor-enrolment',
-  imports: [CopyButton, FormError, IonButton, PasswordField, TextField, TranslocoPipe],
+  imports: [CopyButton, PasswordField, ShortForm, TextField, TranslocoPipe],
   template: `
     @if (setup(); as setup) {
-      <form class="stack" novalidate (submit)="$event.preventDefault(); enable()">
+      <app-short-form
+        [form]="codeForm"
+        [action]="'secondFactor.turnOn' | transloco"
+        (submitted)="enable()"
+      >
         <div class="card stack tight">
           <p id="scan">{{ 'secondFactor.scan' | transloco }}</p>
           <img aria-labelledby="scan" alt="QR" width="200" height="200" [src]="qrCode()" />
@@ -33,20 +36,16 @@ import { PasswordField } from './password-field.ts';
           [label]="'secondFactor.code' | transloco"
           [hint]="'errors.second_factor_required' | transloco"
         />
-        <app-form-error [message]="codeForm.error()" />
-        <ion-button type="submit" [attr.aria-busy]="codeForm.busy()">{{
-          'secondFactor.turnOn' | transloco
-        }}</ion-button>
-        <p class="small">{{ 'security.endsOthers' | transloco }}</p>
-      </form>
+        <p after class="small">{{ 'security.endsOthers' | transloco }}</p>
+      </app-short-form>
     } @else {
-      <form class="stack" novalidate (submit)="$event.preventDefault(); begin()">
+      <app-short-form
+        [form]="passwordForm"
+        [action]="'verify.continue' | transloco"
+        (submitted)="begin()"
+      >
         <app-password-field [field]="passwordForm.fields.password" />
-        <app-form-error [message]="passwordForm.error()" />
-        <ion-button type="submit" [attr.aria-busy]="passwordForm.busy()">{{
-          'verify.continue' | transloco
-        }}</ion-button>
-      </form>
+      </app-short-form>
     }
   `,
   styles: 'img { align-self: center; border-radius: var(--radius-small); }',

@@ -1,34 +1,29 @@
 import { Component, inject, signal } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
 import { Form } from '../../../services/app/form.ts';
 import { forgotPasswordSchema } from '../../../shared/contracts/auth.contract.ts';
-import { FormError } from '../components/form-error.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 import { TerminalNotice } from './terminal-notice.ts';
 
 @Component({
   selector: 'app-forgot-password-page',
-  imports: [FormError, IonButton, Notice, Page, TerminalNotice, TextField, TranslocoPipe],
+  imports: [Notice, Page, ShortForm, TerminalNotice, TextField, TranslocoPipe],
   template: `
     <app-page [heading]="'recovery.forgot' | transloco" [back]="account.home()">
       <p class="soft">{{ 'recovery.intro' | transloco }}</p>
-      <form class="stack" novalidate (submit)="$event.preventDefault(); send()">
+      <app-short-form [form]="form" [action]="'recovery.send' | transloco" (submitted)="send()">
         <app-text-field
           kind="email"
           autocomplete="username"
           [field]="form.fields.email"
           [label]="'welcome.email' | transloco"
         />
-        <app-form-error [message]="form.error()" />
-        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
-          'recovery.send' | transloco
-        }}</ion-button>
-      </form>
+      </app-short-form>
       @if (sent()) {
         <app-notice tone="success" role="status">
           <p>{{ 'recovery.sent' | transloco }}</p>

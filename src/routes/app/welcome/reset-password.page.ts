@@ -1,22 +1,21 @@
 import { Component, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
 import { Form } from '../../../services/app/form.ts';
 import { passwordResetSchema } from '../../../shared/contracts/auth.contract.ts';
-import { FormError } from '../components/form-error.ts';
 import { Page } from '../components/page.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 
 @Component({
   selector: 'app-reset-password-page',
-  imports: [FormError, IonButton, Page, RouterLink, TextField, TranslocoPipe],
+  imports: [Page, RouterLink, ShortForm, TextField, TranslocoPipe],
   template: `
     <app-page back="/welcome" [heading]="'security.changePassword' | transloco">
       <p class="soft">{{ 'recovery.endsSessions' | transloco }}</p>
-      <form class="stack" novalidate (submit)="$event.preventDefault(); save()">
+      <app-short-form [form]="form" [action]="'common.save' | transloco" (submitted)="save()">
         <app-text-field
           kind="password"
           autocomplete="new-password"
@@ -24,12 +23,8 @@ import { TextField } from '../components/text-field.ts';
           [label]="'security.newPassword' | transloco"
           [hint]="'welcome.passwordHint' | transloco"
         />
-        <app-form-error [message]="form.error()" />
-        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
-          'common.save' | transloco
-        }}</ion-button>
-        <a class="link" routerLink="/forgot-password">{{ 'verify.resend' | transloco }}</a>
-      </form>
+        <a after class="link" routerLink="/forgot-password">{{ 'verify.resend' | transloco }}</a>
+      </app-short-form>
     </app-page>
   `,
 })

@@ -1,21 +1,24 @@
 import { Component, effect, inject, input, output, signal } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { isApiError } from '../../../services/app/api/api-error.ts';
 import { DeviceStorage } from '../../../services/app/device/storage.ts';
 import { Form } from '../../../services/app/form.ts';
 import { signInSchema } from '../../../shared/contracts/auth.contract.ts';
-import { FormError } from '../components/form-error.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 
 const KEPT_EMAIL = 'form:sign-in-email';
 
 @Component({
   selector: 'app-sign-in-form',
-  imports: [FormError, IonButton, TextField, TranslocoPipe],
+  imports: [ShortForm, TextField, TranslocoPipe],
   template: `
-    <form class="stack" novalidate (submit)="$event.preventDefault(); submit()">
+    <app-short-form
+      [form]="form"
+      [action]="(creating() ? 'welcome.create' : 'welcome.signIn') | transloco"
+      (submitted)="submit()"
+    >
       <app-text-field
         kind="email"
         autocomplete="username"
@@ -37,11 +40,7 @@ const KEPT_EMAIL = 'form:sign-in-email';
           [hint]="'secondFactor.codeHint' | transloco"
         />
       }
-      <app-form-error [message]="form.error()" />
-      <ion-button type="submit" [attr.aria-busy]="form.busy()">
-        {{ (creating() ? 'welcome.create' : 'welcome.signIn') | transloco }}
-      </ion-button>
-    </form>
+    </app-short-form>
   `,
 })
 export class SignInForm {
