@@ -1,4 +1,11 @@
-import { PDFDict, PDFDocument, PDFName, ParseSpeeds, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  PDFDict,
+  PDFDocument,
+  PDFInvalidObject,
+  PDFName,
+  ParseSpeeds,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 import { parentPort, workerData } from 'node:worker_threads';
 
 const MAX_PAGES = 1000;
@@ -20,7 +27,6 @@ function disarm({ node }: PDFPage): void {
 const source = await PDFDocument.load(workerData as Uint8Array, {
   password: '',
   parseSpeed: ParseSpeeds.Fastest,
-  throwOnInvalidObject: true,
 });
 const pages = source.getPages();
 if (pages.length === 0 || pages.length > MAX_PAGES) throw new Error('No pages, or too many');
@@ -28,5 +34,8 @@ pages.forEach(disarm);
 
 const clean = await PDFDocument.create({ updateMetadata: false });
 for (const page of await clean.copyPages(source, source.getPageIndices())) clean.addPage(page);
+if (clean.context.enumerateIndirectObjects().some(([, item]) => item instanceof PDFInvalidObject)) {
+  throw new Error('A page is damaged');
+}
 const bytes = await clean.save({ useObjectStreams: false, objectsPerTick: Infinity });
 parentPort?.postMessage(bytes, [bytes.buffer as ArrayBuffer]);
