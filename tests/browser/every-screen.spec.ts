@@ -1,6 +1,6 @@
 import { fillSampleAccount } from '../demo/sample-account.ts';
+import { pathsOf, PUBLIC_PATHS } from '../demo/screens.ts';
 import { expect, expectAccessible, settled, test as base } from '../support/browser.ts';
-import { ok } from '../support/client.ts';
 import { startLeakStandIn } from '../support/leaks.ts';
 
 const test = base.extend({
@@ -18,46 +18,6 @@ const LOOKS = [
   { name: '320 px, dark, 200% text', width: 320, colorScheme: 'dark', textSize: '200%' },
   { name: 'desktop, dark', width: 1280, colorScheme: 'dark' },
 ];
-
-const PUBLIC_PATHS = [
-  '/welcome',
-  '/forgot-password',
-  '/reset-password?token=x',
-  '/privacy',
-  '/imprint',
-  '/delete-account',
-];
-
-function pathsOf({ requests, complaint, leaks, claims }, address) {
-  const of = (state, step = '') => `/requests/${requests[state].id}${step}`;
-  return [
-    '/requests',
-    '/requests/new',
-    '/requests/add-company',
-    '/requests/new/schufa?type=erase_partial',
-    of('draft', '/send'),
-    of('sent'),
-    of('refused'),
-    of('sent', '/reply'),
-    of('sent', '/report'),
-    of('answered', '/checklist'),
-    of('askedForId', '/identity'),
-    of('overdue', '/follow-up'),
-    '/requests/complaints',
-    `/requests/complaints/new?request=${requests.overdue.id}`,
-    `/requests/complaints/${complaint.id}`,
-    '/leaks',
-    '/leaks/add',
-    `/leaks/confirm/${address.id}`,
-    `/leaks/${leaks[0].id}`,
-    '/claims',
-    `/claims/${claims.open.id}`,
-    `/claims/${claims.joined.id}`,
-    ...['', '/details', '/email', '/password', '/two-step', '/sessions'].map(
-      (path) => `/profile${path}`,
-    ),
-  ];
-}
 
 /** Text that reaches past the side of the screen, or that its box cuts off. */
 function clippedTexts() {
@@ -91,9 +51,6 @@ for (const { name, width, colorScheme, textSize, language = 'en' } of LOOKS) {
     }) => {
       test.setTimeout(600_000);
       const sample = await fillSampleAccount(server, standIn, { language });
-      const address = await ok(
-        sample.user.post('/monitored-emails', { email: 'second@example.com' }),
-      );
 
       let count = 0;
       async function inspect(path) {
@@ -112,7 +69,7 @@ for (const { name, width, colorScheme, textSize, language = 'en' } of LOOKS) {
 
       for (const path of PUBLIC_PATHS) await inspect(path);
       await openAs(sample.user);
-      for (const path of pathsOf(sample, address)) await inspect(path);
+      for (const path of pathsOf(sample)) await inspect(path);
     });
   });
 }

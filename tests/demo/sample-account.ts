@@ -72,6 +72,8 @@ export async function fillSampleAccount(server, standIn, profile) {
     },
   ]);
 
+  const address = await ok(user.post('/monitored-emails', { email: 'second@example.com' }));
+
   const addSampleClaim = (trade, fields) =>
     addClaim(server, {
       title: `${trade} Sample claim (demo, not real)`,
@@ -91,5 +93,5 @@ export async function fillSampleAccount(server, standIn, profile) {
   };
   await joinClaim(user, claims.joined);
 
-  return { user, requests, complaint, leaks, claims };
+  return { user, requests, complaint, leaks, address, claims };
 }

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createTransport } from '../../src/services/server/mail/transport.ts';
 import { PASSWORD } from '../support/client.ts';
 import { startLeakStandIn } from '../support/leaks.ts';
@@ -34,6 +33,5 @@ console.log(`Open the demo: ${server.url}/demo
 Or sign in as ${sample.user.email} with the password ${PASSWORD}
 Its requests, leaks and sample claims are made up. Ctrl+C stops it and removes ${server.ctx.settings.DATA_DIR}`);
 
-await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-process.on('SIGINT', () => undefined);
+await new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
 await Promise.all([server.stop(), standIn.close()]);

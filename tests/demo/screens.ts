@@ -1,0 +1,40 @@
+export const PUBLIC_PATHS = [
+  '/welcome',
+  '/forgot-password',
+  '/reset-password?token=x',
+  '/privacy',
+  '/imprint',
+  '/delete-account',
+];
+
+/** Every screen behind the sign-in, for the sample account. */
+export function pathsOf({ requests, complaint, leaks, claims, address }) {
+  const of = (state, step = '') => `/requests/${requests[state].id}${step}`;
+  return [
+    '/requests',
+    '/requests/new',
+    '/requests/add-company',
+    '/requests/new/schufa?type=erase_partial',
+    of('draft', '/send'),
+    of('sent'),
+    of('refused'),
+    of('sent', '/reply'),
+    of('sent', '/report'),
+    of('answered', '/checklist'),
+    of('askedForId', '/identity'),
+    of('overdue', '/follow-up'),
+    '/requests/complaints',
+    `/requests/complaints/new?request=${requests.overdue.id}`,
+    `/requests/complaints/${complaint.id}`,
+    '/leaks',
+    '/leaks/add',
+    `/leaks/confirm/${address.id}`,
+    `/leaks/${leaks[0].id}`,
+    '/claims',
+    `/claims/${claims.open.id}`,
+    `/claims/${claims.joined.id}`,
+    ...['', '/details', '/email', '/password', '/two-step', '/sessions'].map(
+      (path) => `/profile${path}`,
+    ),
+  ];
+}
