@@ -44,6 +44,8 @@ export class ComplaintComposerPage {
   readonly #requestId = routeParam('request');
   readonly #editedId = routeParam('draft');
   readonly #request = inject(RequestsState).one(this.#requestId);
+  /** Only the draft that filled the form is overwritten, never one that a refresh finds later. */
+  #shownId: string | undefined;
 
   readonly #draft = computed(() => {
     const listed = this.#complaints.list
@@ -76,13 +78,15 @@ export class ComplaintComposerPage {
   constructor() {
     effect(() => {
       if (this.started() || this.data().some(({ value }) => value() === undefined)) return;
-      untracked(() => this.composer.start(this.#draft()?.value()));
+      const draft = this.#draft()?.value();
+      this.#shownId = draft?.id;
+      untracked(() => this.composer.start(draft));
       this.started.set(true);
     });
   }
 
   protected async save(): Promise<void> {
-    let id = this.#draft()?.value()?.id;
+    let id = this.#shownId;
     const saved = await this.form.submit(async (body) => {
       ({ id } = await (id ? this.#complaints.change(id, body) : this.#complaints.create(body)));
     });

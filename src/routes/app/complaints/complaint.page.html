@@ -86,9 +86,8 @@
   </div>
   @if (complaint.status !== 'draft') {
   <app-attachments ownerType="complaint" [ownerId]="complaint.id" />
-  } @if (!complaint.chaser) {
-  <app-bilingual-view [letters]="complaint" />
   }
+  <app-bilingual-view [letters]="complaint" />
   <p class="small">{{ 'common.disclaimer' | transloco }}</p>
   @if (complaint.status === 'draft') {
   <ion-button fill="clear" color="danger" (click)="remove()"

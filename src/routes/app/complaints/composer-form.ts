@@ -66,7 +66,10 @@ export class ComposerForm {
 
   start(draft: Complaint | undefined): void {
     const home = homeAuthority(this.#authorities.value() ?? [], this.#account.current());
-    if (!draft) return this.form.prefill({ ...BLANK, ...(home && this.#suiting(home)) });
+    if (!draft) {
+      this.form.prefill({ ...BLANK, ...(home && this.#suiting(home)) });
+      return;
+    }
     const { authorityId, language, description, basis, address } = draft;
     this.form.prefill({
       authorityId,

@@ -3,7 +3,6 @@ import { TranslocoPipe } from '@jsverse/transloco';
 import { AttachmentsState } from '../../../services/app/attachments/attachments.state.ts';
 import { DeviceShare } from '../../../services/app/device/share.ts';
 import { Feedback } from '../../../services/app/feedback.ts';
-import type { Attachment } from '../../../shared/contracts/attachments.contract.ts';
 import type { ComplaintExhibit } from '../../../shared/contracts/complaints.contract.ts';
 import { Notice } from '../components/notice.ts';
 
@@ -34,7 +33,7 @@ export class SeparateFiles {
 
   protected async save({ id, title }: ComplaintExhibit): Promise<void> {
     await this.#feedback.attempt(async () =>
-      this.#share.file(await this.#attachments.content({ id } as Attachment), title),
+      this.#share.file(await this.#attachments.content({ id }), title),
     );
   }
 }

@@ -46,4 +46,4 @@ for (const [index, page] of pages.entries()) {
 }
 
 const bytes = await whole.save({ useObjectStreams: false, objectsPerTick: Infinity });
-parentPort?.postMessage(bytes, [bytes.buffer as ArrayBuffer]);
+parentPort?.postMessage(bytes, [bytes.buffer]);

@@ -38,4 +38,4 @@ if (clean.context.enumerateIndirectObjects().some(([, item]) => item instanceof 
   throw new Error('A page is damaged');
 }
 const bytes = await clean.save({ useObjectStreams: false, objectsPerTick: Infinity });
-parentPort?.postMessage(bytes, [bytes.buffer as ArrayBuffer]);
+parentPort?.postMessage(bytes, [bytes.buffer]);
