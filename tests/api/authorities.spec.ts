@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 import { LETTER_LANGUAGES } from '../../src/shared/letters/letter-texts.ts';
+import { suggestedDescription } from '../../src/shared/letters/complaint-letter.ts';
+import { letterTextsOf } from '../../src/services/server/letter-texts.ts';
 import { COUNTRIES, REGIONS } from '../../src/shared/rules/countries.ts';
 import { useServer } from '../support/api.ts';
 import { ok } from '../support/client.ts';
@@ -62,3 +64,20 @@ it('brings the operator’s correction to drafts, and leaves filed complaints al
   expect((await ok(user.get(`/complaints/${draft.id}`))).authority.complaintUrl).toBe(complaintUrl);
   expect((await ok(user.get(`/complaints/${filed.id}`))).authority).toEqual(filed.authority);
 });
+
+it.each(LETTER_LANGUAGES)(
+  'shows a suggestion made in %s in the user’s language too',
+  async (language) => {
+    const user = await server.signUp({ language: 'en' });
+    const suggestionIn = (code) => suggestedDescription(letterTextsOf(code), 'access');
+    const { letter, translation } = await draftComplaint(server, user, {
+      language,
+      description: suggestionIn(language),
+    });
+    expect(letter.blocks).toContainEqual({ kind: 'quote', text: suggestionIn(language) });
+    expect((translation ?? letter).blocks).toContainEqual({
+      kind: 'quote',
+      text: suggestionIn('en'),
+    });
+  },
+);
