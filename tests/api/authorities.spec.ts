@@ -37,7 +37,7 @@ it(
         languages.find((code) => LETTER_LANGUAGES.includes(code)) ?? 'en',
       );
       expect(complaint.translation?.language ?? complaint.language).toBe('en');
-      expect(complaint.text).not.toMatch(/undefined|null|[{}]/);
+      expect(complaint.text).not.toMatch(/\b(undefined|null)\b|[{}]/);
       const text = squeezed(await pdfText(await ok(user.get(`/complaints/${complaint.id}/pdf`))));
       for (const part of [name, 'Ștefan Łő Ħaż', DESCRIPTION])
         expect(text).toContain(squeezed(part));
