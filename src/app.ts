@@ -1,9 +1,8 @@
 import { inject, provideAppInitializer, provideBrowserGlobalErrorListeners } from '@angular/core';
 import { bootstrapApplication } from '@angular/platform-browser';
-import { provideRouter, RouteReuseStrategy } from '@angular/router';
-import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
-import { provideIonicAngular } from '@ionic/angular/provide';
+import { provideRouter } from '@angular/router';
 import { appRoutes } from './routes/app/app.routes.ts';
+import { provideIonic } from './routes/app/ionic.ts';
 import { Root } from './routes/app/root.ts';
 import { providePlatform } from './services/app/device/providers.ts';
 import { DeviceStorage } from './services/app/device/storage.ts';
@@ -12,8 +11,7 @@ import { Language, provideLanguages } from './services/app/language.ts';
 bootstrapApplication(Root, {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({ focusManagerPriority: ['heading', 'content'] }),
-    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    provideIonic(),
     provideRouter(appRoutes),
     provideLanguages(),
     providePlatform(),

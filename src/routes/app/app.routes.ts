@@ -1,9 +1,16 @@
+import { inject } from '@angular/core';
 import type { Routes } from '@angular/router';
+import { Session } from '../../services/app/session.ts';
 import { profileComplete, signedIn } from './guards.ts';
 import { welcomeRoutes } from './welcome/welcome.routes.ts';
 
 export const appRoutes: Routes = [
-  { path: '', pathMatch: 'full', redirectTo: 'requests' },
+  // Decided here, as the router would fetch the tabs before it asks their guard.
+  {
+    path: '',
+    pathMatch: 'full',
+    redirectTo: () => (inject(Session).token ? 'requests' : 'welcome'),
+  },
   ...welcomeRoutes,
   {
     path: '',

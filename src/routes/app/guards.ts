@@ -1,16 +1,18 @@
 import { inject } from '@angular/core';
 import { Router, type CanActivateFn } from '@angular/router';
 import { AccountState } from '../../services/app/account/account.state.ts';
+import { Language } from '../../services/app/language.ts';
 import { Session } from '../../services/app/session.ts';
 
 export const signedIn: CanActivateFn = async (_route, { url }) => {
   const { query } = inject(AccountState);
   const session = inject(Session);
+  const language = inject(Language);
   const welcome = inject(Router).createUrlTree(['/welcome'], {
     queryParams: url === '/requests' ? {} : { next: url },
   });
   if (!session.token) return welcome;
-  if (!query.value()) await query.refresh();
+  await Promise.all([language.complete(), query.value() ?? query.refresh()]);
   const account = query.value();
   if (account) await session.claimForms(account.id);
   return account ? true : welcome;

@@ -6,7 +6,7 @@ import {
   type TranspileParams,
 } from '@jsverse/transloco';
 import type { Problem } from '../../shared/contracts/errors.ts';
-import { ENGLISH } from '../../shared/messages/english.ts';
+import { ENGLISH_FIRST } from '../../shared/messages/english-first.ts';
 import {
   DEFAULT_LANGUAGE,
   INTERFACE_LANGUAGES,
@@ -17,7 +17,12 @@ import { flattenMessages, type MessageTree } from '../../utils/messages.ts';
 import { DeviceStorage } from './device/storage.ts';
 import { fetchAsset } from './fetch-asset.ts';
 
+type Files = Record<string, MessageTree>;
+
 const current = signal(DEFAULT_LANGUAGE);
+
+const englishRest = async (): Promise<Files> =>
+  (await import('../../shared/messages/english-rest.ts')).ENGLISH_REST;
 
 export function provideLanguages(): (Provider | EnvironmentProviders)[] {
   const transpile = ({ value, params }: TranspileParams<string>): string =>
@@ -34,22 +39,31 @@ export function provideLanguages(): (Provider | EnvironmentProviders)[] {
   ];
 }
 
-/** The interface's language. English is bundled; any other is fetched when it is chosen. */
+/** The interface's language. English is built in; any other is fetched by those who use it. */
 @Service()
 export class Language {
   readonly #transloco = inject(TranslocoService);
   readonly #storage = inject(DeviceStorage);
   readonly current = current.asReadonly();
 
+  #rest: Promise<void> | undefined;
+
   async start(): Promise<void> {
     const chosen = this.#storage.get<string>('device:language');
-    const wishes = chosen ? [chosen] : navigator.languages;
-    // Offline, a language that was never loaded leaves the app in English.
-    await this.#use(interfaceLanguageFor(wishes)).catch(() => this.#use(DEFAULT_LANGUAGE));
+    const language = interfaceLanguageFor(chosen ? [chosen] : navigator.languages);
+    await this.#addOrEnglish(language, ENGLISH_FIRST);
+    this.#activate(language);
+  }
+
+  /** Loads the texts that the first screen does without. */
+  complete(): Promise<void> {
+    this.#rest ??= englishRest().then((files) => this.#addOrEnglish(current(), files));
+    return this.#rest;
   }
 
   async choose(language: string): Promise<void> {
-    await this.#use(language);
+    await this.#add(language, { ...ENGLISH_FIRST, ...(await englishRest()) });
+    this.#activate(language);
     await this.#storage.set('device:language', language);
   }
 
@@ -62,16 +76,23 @@ export class Language {
     return this.translate(`errors.${code}`, values);
   }
 
-  async #use(language: string): Promise<void> {
-    const files: MessageTree[] =
-      language === DEFAULT_LANGUAGE
-        ? Object.values(ENGLISH)
-        : await Promise.all(
-            Object.keys(ENGLISH).map((name) =>
-              fetchAsset<MessageTree>(`messages/${language}/${name}.json`),
-            ),
-          );
+  async #add(language: string, english: Files, source = language): Promise<void> {
+    const files = await Promise.all(
+      Object.entries(english).map(async ([name, file]) =>
+        source === DEFAULT_LANGUAGE
+          ? file
+          : fetchAsset<MessageTree>(`messages/${source}/${name}.json`),
+      ),
+    );
     this.#transloco.setTranslation(flattenMessages(files), language, { emitChange: false });
+  }
+
+  /** Offline, a language that was never loaded leaves the app in English. */
+  #addOrEnglish(language: string, english: Files): Promise<void> {
+    return this.#add(language, english).catch(() => this.#add(language, english, DEFAULT_LANGUAGE));
+  }
+
+  #activate(language: string): void {
     current.set(language);
     this.#transloco.setActiveLang(language);
     document.documentElement.lang = language;

@@ -1,11 +1,13 @@
 import * as z from 'zod/mini';
 import type { Values } from '../../utils/format.ts';
-import type { ENGLISH } from '../messages/english.ts';
+import type { ENGLISH_FIRST } from '../messages/english-first.ts';
+import type { ENGLISH_REST } from '../messages/english-rest.ts';
 
+type Files = typeof ENGLISH_FIRST & typeof ENGLISH_REST;
 type CodesIn<File> = File extends { errors: infer Errors } ? keyof Errors : never;
 
 /** Every key under `errors` in a message file, so that no code lacks a text. */
-export type ErrorCode = CodesIn<(typeof ENGLISH)[keyof typeof ENGLISH]>;
+export type ErrorCode = CodesIn<Files[keyof Files]>;
 
 export interface Problem {
   code: ErrorCode;

@@ -9,7 +9,7 @@
 </header>
 
 <ion-content>
-  @if (data().length > 0) {
+  @defer (when pullable()) {
   <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)">
     <ion-refresher-content />
   </ion-refresher>

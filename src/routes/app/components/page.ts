@@ -61,6 +61,9 @@ export class Page {
       .find(Boolean),
   );
   protected readonly stale = computed(() => this.data().some(({ error }) => error()));
+  protected readonly pullable = computed(
+    () => this.data().length > 0 && this.missing().length === 0,
+  );
   protected readonly failureIcon = cloudOfflineOutline;
 
   constructor() {
@@ -81,7 +84,7 @@ export class Page {
       });
   }
 
-  protected async refresh(refresher?: IonRefresher): Promise<void> {
+  protected async refresh(refresher?: { complete(): Promise<void> }): Promise<void> {
     await Promise.all(this.data().map((query) => query.refresh()));
     await refresher?.complete();
   }

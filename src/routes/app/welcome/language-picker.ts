@@ -1,11 +1,11 @@
-import { Component, inject } from '@angular/core';
+import { Component, inject, signal } from '@angular/core';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { ApiError } from '../../../services/app/api/api-error.ts';
-import { Feedback } from '../../../services/app/feedback.ts';
 import { Language } from '../../../services/app/language.ts';
 import { INTERFACE_LANGUAGES } from '../../../shared/messages/languages.ts';
 import { nameOf } from '../../../utils/format.ts';
+import { FormError } from '../components/form-error.ts';
 
 function ownName(code: string): string {
   const name = nameOf(code, 'language', code);
@@ -14,7 +14,7 @@ function ownName(code: string): string {
 
 @Component({
   selector: 'app-language-picker',
-  imports: [TranslocoPipe],
+  imports: [FormError, TranslocoPipe],
   template: `
     @if (languages.length > 1) {
       <label class="stack tight">
@@ -31,14 +31,15 @@ function ownName(code: string): string {
           }
         </select>
       </label>
+      <app-form-error [message]="failure()" />
     }
   `,
   styles: ':host { display: contents; }',
 })
 export class LanguagePicker {
   readonly #account = inject(AccountState);
-  readonly #feedback = inject(Feedback);
 
+  protected readonly failure = signal('');
   protected readonly language = inject(Language);
   protected readonly languages = INTERFACE_LANGUAGES.map((code) => ({
     code,
@@ -46,11 +47,12 @@ export class LanguagePicker {
   })).sort((a, b) => a.name.localeCompare(b.name));
 
   protected async pick(select: HTMLSelectElement): Promise<void> {
+    this.failure.set('');
     try {
       await this.#account.pickLanguage(select.value);
     } catch (error) {
       select.value = this.language.current();
-      await this.#feedback.toast(
+      this.failure.set(
         error instanceof ApiError ? error.message : this.language.describe({ code: 'try_later' }),
       );
     }

@@ -1,5 +1,9 @@
 import { Service } from '@angular/core';
 import { Preferences } from '@capacitor/preferences';
+import { PreferencesWeb } from '@capacitor/preferences/dist/esm/web';
+
+// The plugin would fetch its web part on first use, and the first screen would wait for that.
+const store = PHONE_BUILD ? Preferences : new PreferencesWeb();
 
 /**
  * A key's prefix says when it is wiped: `session` at sign-out and on 401, `form` at sign-out and
@@ -15,10 +19,10 @@ export class DeviceStorage {
   readonly #closed = new Set<string>();
 
   async load(): Promise<void> {
-    const { keys } = await Preferences.keys();
+    const { keys } = await store.keys();
     await Promise.all(
       keys.map(async (key) => {
-        const { value } = await Preferences.get({ key });
+        const { value } = await store.get({ key });
         if (value !== null) this.#texts.set(key, value);
       }),
     );
@@ -35,16 +39,16 @@ export class DeviceStorage {
     if (this.#texts.get(key) === text || this.#closed.has(key.replace(/:.*/, ''))) return;
     this.#texts.set(key, text);
     // With the browser's storage full, the value lives on in memory and the older copy goes.
-    await Preferences.set({ key, value: text }).catch(() => Preferences.remove({ key }));
+    await store.set({ key, value: text }).catch(() => store.remove({ key }));
   }
 
   async remove(key: StorageKey): Promise<void> {
     this.#texts.delete(key);
-    await Preferences.remove({ key });
+    await store.remove({ key });
   }
 
   async wipe(lifetime: Lifetime): Promise<void> {
-    const { keys } = await Preferences.keys();
+    const { keys } = await store.keys();
     const known = [...keys, ...this.#texts.keys()].filter((key) => key.startsWith(`${lifetime}:`));
     await Promise.all(known.map((key) => this.remove(key as StorageKey)));
   }
