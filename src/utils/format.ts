@@ -32,7 +32,9 @@ const dayFormat = memoize((language: string) =>
 );
 
 export function formatDay(language: string, day: Day, style: 'long' | 'medium' = 'long'): string {
-  return dayFormat(language)(style).format(new Date(day));
+  const text = dayFormat(language)(style).format(new Date(day));
+  // French writes the first of a month as an ordinal, which Intl does not.
+  return language === 'fr' ? text.replace(/^1(?=\s)/, '1er') : text;
 }
 
 export function nameOf(language: string, type: 'language' | 'region', code: string): string {

@@ -15,10 +15,18 @@ function nothingToLose(): boolean {
   );
 }
 
+/** Texts that were loaded before the service worker took over are not in its cache yet. */
+function keepLoadedTexts(): void {
+  for (const { name } of performance.getEntriesByType('resource')) {
+    if (/\/(messages|letters)\/.*\.json$/.test(name)) fetch(name).catch(() => undefined);
+  }
+}
+
 /** Looks for a new version on each return, and loads it while the user is away with nothing open. */
 export function followUpdates(): void {
   const updates = inject(SwUpdate);
   if (!updates.isEnabled) return;
+  navigator.serviceWorker.addEventListener('controllerchange', keepLoadedTexts, { once: true });
   let outdated = false;
   merge(
     updates.versionUpdates.pipe(filter(({ type }) => type === 'VERSION_READY')),
