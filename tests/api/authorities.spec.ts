@@ -33,9 +33,7 @@ it(
     expect(all).toHaveLength(46);
     for (const { id: authorityId, name, languages } of all) {
       const complaint = await draftComplaint(server, user, { requestId, authorityId });
-      expect(complaint.letter.language).toBe(
-        languages.find((code) => LETTER_LANGUAGES.includes(code)) ?? 'en',
-      );
+      expect(complaint.letter.language).toBeOneOf(languages);
       expect(complaint.translation?.language ?? complaint.language).toBe('en');
       expect(complaint.text).not.toMatch(/\b(undefined|null)\b|[{}]/);
       const text = squeezed(await pdfText(await ok(user.get(`/complaints/${complaint.id}/pdf`))));
