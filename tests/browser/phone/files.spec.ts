@@ -69,6 +69,8 @@ test('camera, gallery and picker attach, and cancelling is no error', async ({
     buffer: pdfOfSize(),
   });
   await expect(front.getByRole('button', { name: 'Remove Réponse 1.pdf' })).toBeVisible();
+  // On Android these are the user's own files.
+  expect(phone.files.size).toBe(phone.platform === 'android' ? 3 : 0);
   await expect(page.locator('ion-toast')).toHaveCount(0);
 
   phone.nextSheet = 'deny';

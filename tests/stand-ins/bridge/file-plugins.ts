@@ -65,9 +65,12 @@ export function filePlugins(phone) {
       },
     },
     FilePicker: {
-      pickFiles: async ({ limit }) => ({
-        files: await pick(limit !== 1, { cancel: ['pickFiles canceled.'] }),
-      }),
+      async pickFiles({ limit }) {
+        const picked = await pick(limit !== 1, { cancel: ['pickFiles canceled.'] });
+        for (const { name, path } of phone.platform === 'ios' ? picked : [])
+          files.set(`file:///TEMPORARY/app-Inbox/${name}`, files.get(path));
+        return { files: picked };
+      },
     },
     Filesystem: {
       writeFile(options) {
@@ -81,6 +84,11 @@ export function filePlugins(phone) {
         file.bytes = Buffer.concat([file.bytes, Buffer.from(options.data, 'base64')]);
       },
       deleteFile: ({ path }) => void files.delete(path),
+      readdir(options) {
+        const inside = [...files.keys()].filter((uri) => uri.startsWith(uriOf(options)));
+        const names = new Set(inside.map((uri) => uri.slice(uriOf(options).length).split('/')[0]));
+        return { files: [...names].map((name) => ({ name })) };
+      },
       rmdir(options) {
         const inside = [...files.keys()].filter((uri) => uri.startsWith(uriOf(options)));
         if (inside.length === 0) throw new Rejection('File does not exist', 'OS-PLUG-FILE-0008');

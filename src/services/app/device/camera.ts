@@ -2,7 +2,7 @@ import { inject, Service } from '@angular/core';
 import { Camera, CameraResultType, CameraSource } from '@capacitor/camera';
 import { DeviceFailure } from './device-failure.ts';
 import { DeviceFilePicker } from './file-picker.ts';
-import { readPhoto, takeOverPhoto, type CameraFile } from './read-file.ts';
+import { discardCopies, readPhoto, takeOverPhoto, type CameraFile } from './read-file.ts';
 import { RestoredPhoto } from './restored-photo.ts';
 
 const QUALITY = 85;
@@ -41,7 +41,9 @@ export class DeviceCamera {
         allowMultipleSelection: true,
         quality: QUALITY,
       });
-      return Promise.all(results.map(readPhoto));
+      return Promise.all(results.map(readPhoto)).finally(() =>
+        discardCopies(results.map(({ uri }) => uri)),
+      );
     });
     return chosen ?? [];
   }

@@ -23,3 +23,11 @@ export async function takeOverPhoto(photo: CameraFile): Promise<File> {
   }
   return file;
 }
+
+/** A chosen file may hold an ID or passwords, so no copy of it stays once it is read. */
+export async function discardCopies(paths: (string | undefined)[]): Promise<void> {
+  if (PHONE_BUILD) {
+    const { removeCopies } = await import('./native/filesystem.ts');
+    await removeCopies(paths.filter((path) => path !== undefined)).catch(() => undefined);
+  }
+}

@@ -1,3 +1,4 @@
+import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
 
 /** The cache is the one folder of the app that Android lets it share from, and is never backed up. */
@@ -36,4 +37,14 @@ export async function removeOutgoing(folder = ''): Promise<void> {
 
 export async function removeFile(path: string): Promise<void> {
   await Filesystem.deleteFile({ path }).catch(() => undefined);
+}
+
+/** iOS hands over copies, and keeps a second set in an inbox. Android hands over the user's originals. */
+export async function removeCopies(paths: string[]): Promise<void> {
+  if (Capacitor.getPlatform() !== 'ios') return;
+  await Promise.all(paths.map(removeFile));
+  const temporary = { directory: Directory.Temporary, path: '' };
+  const { files } = await Filesystem.readdir(temporary);
+  for (const { name } of files.filter(({ name }) => name.endsWith('-Inbox')))
+    await Filesystem.rmdir({ ...temporary, path: name, recursive: true });
 }
