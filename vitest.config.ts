@@ -9,7 +9,7 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'unit', include: ['src/**/*.spec.ts'] } },
       { extends: true, test: { name: 'api', include: ['tests/api/**/*.spec.ts'] } },
-      ...['faults', 'install'].map((name) => ({
+      ...['faults', 'install', 'sizing'].map((name) => ({
         extends: true,
         test: {
           name,

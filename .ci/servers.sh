@@ -33,3 +33,16 @@ start_s3() {
   await_url "$TEST_S3_ENDPOINT/status" && await_url "http://127.0.0.1:${ports[0]}/dir/assign" ||
     { tail "$1/log" && return 1; }
 }
+
+# Starts Mailpit with its data in the given folder, and exports TEST_SMTP_URL and TEST_MAILPIT_URL.
+start_smtp() {
+  local ports
+  install_tool mailpit mailpit
+  read -ra ports <<<"$(free_ports 2)"
+  mkdir -p "$1"
+  .tools/mailpit/bin/mailpit --smtp "127.0.0.1:${ports[0]}" --listen "127.0.0.1:${ports[1]}" \
+    --database "$1/mail.db" --max 0 --disable-version-check --smtp-disable-rdns \
+    --smtp-allowed-recipients '@example\.com$' >"$1/log" 2>&1 &
+  export TEST_SMTP_URL="smtp://127.0.0.1:${ports[0]}" TEST_MAILPIT_URL="http://127.0.0.1:${ports[1]}"
+  await_url "$TEST_MAILPIT_URL/readyz" || { tail "$1/log" && return 1; }
+}

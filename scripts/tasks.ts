@@ -33,6 +33,7 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   'test:browser': browserTests,
   'test:faults': (args) => suite('faults', args),
   'test:install': (args) => suite('install', args),
+  sizing: (args) => suite('sizing', args),
   fixture: (args) => run('node', ['tests/fixtures/write.ts', ...args]),
   'leak-stand-in': (args) => run('node', ['tests/stand-ins/serve-leak-stand-in.ts', ...args]),
   phone: (args) => run('node', ['scripts/phone/sync.ts', ...args]),

@@ -25,6 +25,7 @@ export function createClient(url, token) {
     };
   }
   return {
+    url,
     token,
     call,
     get: (path, headers) => call('GET', path, undefined, headers),

@@ -1,10 +1,11 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { ADMIN_TOKEN, createClient, signUp } from './client.ts';
+import { ADMIN_TOKEN, createClient, ok, signUp } from './client.ts';
 import { freePort } from './ports.ts';
 import { isolatedSettings } from './server.ts';
 
+export const BUILT = [process.execPath, 'dist/server/cli.js'];
 const FROM_SOURCE = [process.execPath, 'src/cli.ts'];
 
 /** Runs a command of the CLI, with no settings but these, and gives `{ code, stdout, stderr }`. */
@@ -43,4 +44,8 @@ export async function spawnServer(settings, [command, ...words] = FROM_SOURCE, c
       return (await exited)[0];
     },
   };
+}
+
+export async function metricOf({ admin }, name) {
+  return Number(new RegExp(`^${name} (.+)`, 'm').exec(await ok(admin.get('/admin/metrics')))[1]);
 }

@@ -1,4 +1,4 @@
-import { S3 } from '@aws-sdk/client-s3';
+import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { randomBytes } from 'node:crypto';
 
 /** An S3 server on loopback that takes the keys below, as `.ci/run` starts one. */
@@ -18,19 +18,17 @@ export function s3Settings(endpoint, bucket = 'files') {
   };
 }
 
+const connect = () =>
+  new S3({ endpoint: S3_ENDPOINT, region: 'us-east-1', forcePathStyle: true, credentials });
+
+export async function keysIn(Bucket) {
+  const pages = await Array.fromAsync(paginateListObjectsV2({ client: connect() }, { Bucket }));
+  return pages.flatMap(({ Contents = [] }) => Contents.map(({ Key }) => Key));
+}
+
 /** An empty bucket: the server's settings for it, and a function that lists its keys. */
 export async function createBucket() {
   const Bucket = `test-${randomBytes(8).toString('hex')}`;
-  const client = new S3({
-    endpoint: S3_ENDPOINT,
-    region: 'us-east-1',
-    forcePathStyle: true,
-    credentials,
-  });
-  await client.createBucket({ Bucket });
-  return {
-    env: s3Settings(S3_ENDPOINT, Bucket),
-    keys: async () =>
-      (await client.listObjectsV2({ Bucket })).Contents?.map(({ Key }) => Key) ?? [],
-  };
+  await connect().createBucket({ Bucket });
+  return { env: s3Settings(S3_ENDPOINT, Bucket), keys: () => keysIn(Bucket) };
 }

@@ -8,7 +8,7 @@ import { Outage } from '../failure.ts';
 /** How the connections of this program begin their name in `pg_stat_activity`. */
 export const APPLICATION_NAME = 'data-rights';
 
-/** Two waits in a row still end before the app gives up, after 15 seconds. */
+/** The waits for a connection and for an answer end before the app gives up, after 15 seconds. */
 const SERVING_LIMITS: pg.PoolConfig = {
   connectionTimeoutMillis: 5 * SECOND,
   statement_timeout: 6 * SECOND,
@@ -25,7 +25,7 @@ function outage(cause: unknown): never {
 }
 
 /** A connection that has failed once may still be inside a transaction, so it is never reused. */
-function guarded(client: pg.PoolClient): PostgresPoolClient {
+function guarded(client: pg.PoolClient, onSilence: () => void): PostgresPoolClient {
   let failure: Outage | undefined;
   async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
     if (failure) throw failure;
@@ -33,6 +33,7 @@ function guarded(client: pg.PoolClient): PostgresPoolClient {
       return await client.query(text, values);
     } catch (error) {
       if (error instanceof pg.DatabaseError && !PASSING_STATES.test(error.code ?? '')) throw error;
+      if ((error as Error).message === 'Query read timeout') onSilence();
       failure = new Outage(error);
       throw failure;
     }
@@ -56,11 +57,13 @@ export function postgresDialect(connectionString: string, log: Logger, serving: 
   });
   const report = (err: Error): void => log.warn({ err }, 'lost a database connection');
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', report));
-  return new PostgresDialect({
-    pool: {
-      connect: () => pool.connect().then(guarded, outage),
-      end: () => pool.end(),
-      options: {},
-    },
-  });
+
+  // A call that has met silence must not wait as long again while it cleans up.
+  let silentUntil = 0;
+  const onSilence = (): void => void (silentUntil = performance.now() + SECOND);
+  async function connect(): Promise<PostgresPoolClient> {
+    if (performance.now() < silentUntil) outage(new Error('The last query got no answer.'));
+    return guarded(await pool.connect().catch(outage), onSilence);
+  }
+  return new PostgresDialect({ pool: { connect, end: () => pool.end(), options: {} } });
 }

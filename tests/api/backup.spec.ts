@@ -1,0 +1,120 @@
+import { existsSync, globSync, readFileSync, rmSync, truncateSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { attach } from '../support/attachments.ts';
+import { createClient, ok } from '../support/client.ts';
+import { holdingsOf } from '../support/holdings.ts';
+import { contentsOf, populate, whileServing } from '../support/contents.ts';
+import { masterKeyOf, newInstallation, NO_POSTGRES, POSTGRES } from '../support/installation.ts';
+import { runCli } from '../support/process.ts';
+import { draftRequest } from '../support/requests.ts';
+import { NO_S3, S3_ENDPOINT } from '../support/s3.ts';
+
+const SLOW = { timeout: 300_000 };
+const LARGE = { postgres: true, s3: true };
+const USUAL = { postgres: Boolean(POSTGRES), s3: Boolean(POSTGRES && S3_ENDPOINT) };
+
+const newFolder = async () => join((await newInstallation()).DATA_DIR, 'backup');
+const refusal = (words) => ({ code: 1, stderr: expect.stringContaining(words) });
+
+async function targetFor(source, kind) {
+  return { ...(await newInstallation(kind)), MASTER_KEY: await masterKeyOf(source) };
+}
+
+async function backedUp(kind) {
+  const [source, folder] = [await newInstallation(kind), await newFolder()];
+  const contents = await populate(source);
+  const output = await runCli(source, 'backup', folder);
+  expect(output).toMatchObject({ code: 0 });
+  return { source, folder, contents, output };
+}
+
+describe('a backup', SLOW, () => {
+  test('holds no key and nothing readable, says so, and restores every record and file', async () => {
+    const { source, folder, contents, output } = await backedUp(USUAL);
+    expect(output.stdout).toContain('The master key is not in the backup');
+    expect(output.stderr).toMatch(/Records: (\d+) of \1\nFiles: 2 of 2/);
+    const files = globSync(join(folder, '{*.*,SHA256SUMS,files/*/*}'));
+    expect(files).toHaveLength(4);
+    for (const secret of [await masterKeyOf(source), contents.marker]) {
+      expect(files.filter((file) => readFileSync(file).includes(secret))).toEqual([]);
+    }
+
+    // From PostgreSQL also back to SQLite.
+    for (const kind of POSTGRES ? [USUAL, {}] : [USUAL]) {
+      const target = await targetFor(source, kind);
+      expect(await runCli(target, 'restore', folder)).toMatchObject({ code: 0 });
+      expect(await contentsOf(target, contents)).toEqual(contents);
+    }
+  });
+
+  test('is whole although it is made while users write and delete', async () => {
+    const [source, folder] = [await newInstallation(USUAL), await newFolder()];
+    const { token, kept } = await whileServing(source, async (server) => {
+      const user = await server.signUp();
+      const { id: ownerId } = await draftRequest(user);
+      const kept = await ok(attach(user, { ownerId }));
+      let output;
+      const backup = runCli(source, 'backup', folder).then((result) => (output = result));
+      while (!output) {
+        const { id } = await ok(attach(user, { ownerId }));
+        await ok(user.delete(`/attachments/${id}`));
+      }
+      expect(await backup).toMatchObject({ code: 0 });
+      return { token: user.token, kept };
+    });
+    const target = await targetFor(source, USUAL);
+    expect(await runCli(target, 'restore', folder)).toMatchObject({ code: 0 });
+    const { files } = await whileServing(target, ({ url }) => holdingsOf(createClient(url, token)));
+    expect(files).toHaveProperty(kept.id);
+  });
+
+  test.skipIf(POSTGRES)(
+    'is not restored with a wrong key, over data, or when damaged',
+    async () => {
+      const { source, folder, contents } = await backedUp();
+      const target = await targetFor(source);
+      const restore = (settings) => runCli(settings, 'restore', folder);
+      const wrongKey = { ...target, MASTER_KEY: 'x'.repeat(32) };
+      expect(await restore(wrongKey)).toMatchObject(refusal('not the one'));
+      expect(await restore({ ...target, MASTER_KEY: '' })).toMatchObject(refusal('is missing'));
+      expect(await restore(source)).toMatchObject(refusal('has been used'));
+      expect(await runCli(source, 'backup', folder)).toMatchObject(refusal('is not empty'));
+      expect(await contentsOf(source, contents)).toEqual(contents);
+
+      truncateSync(globSync(join(folder, 'files/*/*'))[0], 10);
+      expect(await restore(target)).toMatchObject(refusal('is damaged: files/'));
+      truncateSync(join(folder, 'SHA256SUMS'), 0);
+      expect(await restore(target)).toMatchObject(refusal('is damaged: SHA256SUMS'));
+      rmSync(join(folder, 'SHA256SUMS'));
+      expect(await restore(target)).toMatchObject(refusal('not a finished backup'));
+      expect(existsSync(join(target.DATA_DIR, 'data-rights.sqlite'))).toBe(false);
+    },
+  );
+
+  test.skipIf(POSTGRES)('names a file that the store has lost, and keeps the rest', async () => {
+    const [source, folder] = [await newInstallation(), await newFolder()];
+    await populate(source);
+    const [lost] = globSync(join(source.DATA_DIR, 'files/*/*'));
+    rmSync(lost);
+    expect(await runCli(source, 'backup', folder)).toMatchObject(refusal(lost.slice(-32)));
+    const { stdout } = await runCli(await targetFor(source), 'restore', folder);
+    expect(stdout).toContain('files: 1');
+  });
+});
+
+test('a move to PostgreSQL and S3 keeps every record and file', SLOW, async ({ skip }) => {
+  skip(!POSTGRES, NO_POSTGRES);
+  skip(!S3_ENDPOINT, NO_S3);
+  const source = await newInstallation();
+  const contents = await populate(source);
+  const target = await targetFor(source, LARGE);
+  const move = () => runCli({ ...target, DATA_DIR: source.DATA_DIR }, 'move');
+
+  expect(await whileServing(source, move)).toMatchObject(refusal('Stop it first'));
+  expect(await whileServing(target, move)).toMatchObject(refusal('Stop it first'));
+  expect(await move()).toMatchObject({ code: 0 });
+  expect(await move()).toMatchObject(refusal('has been used'));
+  expect(await contentsOf(target, contents)).toEqual(contents);
+  expect(await contentsOf(source, contents)).toEqual(contents);
+});

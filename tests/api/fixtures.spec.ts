@@ -1,0 +1,40 @@
+import { globSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { expect, test } from 'vitest';
+import { createClient, PASSWORD } from '../support/client.ts';
+import { rowsOf, whileServing } from '../support/contents.ts';
+import { holdingsOf } from '../support/holdings.ts';
+import { newInstallation, POSTGRES } from '../support/installation.ts';
+import { runCli } from '../support/process.ts';
+
+const releases = globSync('tests/fixtures/[0-9]*').map((folder) => basename(folder));
+
+test('this release has a fixture (`npm run fixture` writes it)', () => {
+  expect(releases).toContain(JSON.parse(readFileSync('package.json', 'utf8')).version);
+});
+
+test.for(releases)('the data of release %s opens whole', { timeout: 180_000 }, async (release) => {
+  const folder = join('tests/fixtures', release);
+  const written = JSON.parse(readFileSync(join(folder, 'written.json'), 'utf8'));
+  const settings = {
+    ...(await newInstallation({ postgres: POSTGRES })),
+    MASTER_KEY: written.masterKey,
+  };
+  expect(await runCli(settings, 'restore', join(folder, 'backup'))).toMatchObject({ code: 0 });
+
+  await whileServing(settings, async (server) => {
+    server.clock.set(written.at);
+    const rows = await rowsOf(server);
+    for (const [table, count] of Object.entries(written.counts)) {
+      expect(rows[table].length, table).toBeGreaterThanOrEqual(count);
+    }
+    expect(await holdingsOf(createClient(server.url, written.token))).toMatchObject(
+      written.holdings,
+    );
+    // Being asked for the second factor shows that the address and the password were recognised.
+    const credentials = { email: written.holdings.records.user.email, password: PASSWORD };
+    expect((await server.anonymous.post('/auth/login', credentials)).body.code).toBe(
+      'second_factor_required',
+    );
+  });
+});
