@@ -13,6 +13,8 @@ interface CsvRow<Name extends string> {
   cells: Partial<Record<Name, string>>;
   /** It has an unclosed quote, or more cells than the header. */
   broken: boolean;
+  /** How many cells it has more than the header, empty ones included. Negative for fewer. */
+  surplus: number;
 }
 
 export interface CsvTable<Name extends string> {
@@ -90,6 +92,7 @@ export function readCsv<Name extends string>(
       row: index + 1,
       cells: Object.fromEntries(filled) as CsvRow<Name>['cells'],
       broken: misquoted.has(index) || cells.slice(headings.length).some(Boolean),
+      surplus: cells.length - headings.length,
     };
   });
   return {
