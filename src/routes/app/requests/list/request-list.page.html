@@ -14,6 +14,12 @@
     <app-request-tallies [requests]="requests" [(filter)]="filter" />
     }
     <div class="rows">
+      @if (queue.waiting().length; as count) {
+      <a class="row" routerLink="queue">
+        <ion-icon [icon]="icons.queue" aria-hidden="true" />
+        <strong class="grow">{{ 'discover.queue.resume' | transloco: { count } }}</strong>
+      </a>
+      }
       <a class="row" routerLink="discover">
         <ion-icon [icon]="icons.discover" aria-hidden="true" />
         <strong class="grow">{{ 'requests.discover' | transloco }}</strong>

@@ -13,8 +13,14 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonInfiniteScroll } from '@ionic/angular/ion-infinite-scroll';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
-import { compassOutline, documentTextOutline, flagOutline } from 'ionicons/icons';
+import {
+  compassOutline,
+  documentTextOutline,
+  flagOutline,
+  paperPlaneOutline,
+} from 'ionicons/icons';
 import { AccountState } from '../../../../services/app/account/account.state.ts';
+import { SendQueue } from '../../../../services/app/discover/send-queue.ts';
 import { RequestsState } from '../../../../services/app/requests/requests.state.ts';
 import type { RequestItem } from '../../../../shared/contracts/requests.contract.ts';
 import { canEscalate } from '../../../../shared/rules/request-moves.ts';
@@ -63,7 +69,9 @@ export class RequestListPage {
     empty: documentTextOutline,
     discover: compassOutline,
     complaints: flagOutline,
+    queue: paperPlaneOutline,
   };
+  protected readonly queue = inject(SendQueue);
   protected readonly list = this.#requests.list;
   protected readonly text = signal('');
   protected readonly filter = signal<Tally | undefined>(undefined);

@@ -1,0 +1,52 @@
+import { Component, computed, inject, input, output, signal } from '@angular/core';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { Selection } from '../../../services/app/discover/selection.ts';
+import { keyOf, type Candidate } from '../../../shared/discovery/candidates.ts';
+import { CompanyLabel } from '../components/company-label.ts';
+import { inParts } from './in-parts.ts';
+import { SiteForm } from './site-form.ts';
+
+/** Companies to tick. A site of no known company opens a form for its address. */
+@Component({
+  selector: 'app-candidate-list',
+  imports: [CompanyLabel, SiteForm, TranslocoPipe],
+  host: { class: 'stack tight' },
+  templateUrl: './candidate-list.html',
+  styles: `
+    .cluster {
+      flex-wrap: nowrap;
+      padding-inline: var(--inset, 0);
+    }
+    .cluster .link {
+      flex: none;
+      max-width: 45%;
+    }
+  `,
+})
+export class CandidateList {
+  readonly candidates = input.required<Candidate[]>();
+  readonly offersAll = input(false);
+  readonly ticked = output<HTMLInputElement>();
+
+  protected readonly selection = inject(Selection);
+  protected readonly keyOf = keyOf;
+  protected readonly opened = signal('');
+  readonly #rows = computed(() => this.candidates().map((row) => this.selection.resolve(row)));
+  protected readonly parts = inParts(this.#rows);
+  protected readonly tickable = computed(() => this.#rows().filter(({ companyId }) => companyId));
+  protected readonly allTicked = computed(() =>
+    this.tickable().every((row) => this.selection.has(row)),
+  );
+
+  protected toggle(row: Candidate, box: HTMLInputElement): void {
+    if (box.checked) this.selection.tick([row]);
+    else this.selection.untick([row]);
+    box.checked = this.selection.has(row);
+    if (box.checked) this.ticked.emit(box);
+  }
+
+  protected toggleAll(): void {
+    if (this.allTicked()) this.selection.untick(this.tickable());
+    else this.selection.tick(this.tickable());
+  }
+}

@@ -1,0 +1,69 @@
+import { Component, computed, ElementRef, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslocoPipe } from '@jsverse/transloco';
+import { keyOutline } from 'ionicons/icons';
+import { ServerData } from '../../../services/app/api/server-data.ts';
+import { CompaniesState } from '../../../services/app/companies/companies.state.ts';
+import { CompanySearch } from '../../../services/app/companies/company-search.ts';
+import { Selection } from '../../../services/app/discover/selection.ts';
+import { LeaksState } from '../../../services/app/leaks/leaks.state.ts';
+import type { Company, CompanyPack } from '../../../shared/contracts/companies.contract.ts';
+import { leakCandidates, type Candidate } from '../../../shared/discovery/candidates.ts';
+import { Page } from '../components/page.ts';
+import { SearchBox } from '../components/search-box.ts';
+import { CandidateList } from './candidate-list.ts';
+import { SelectionButton } from './selection-button.ts';
+
+@Component({
+  selector: 'app-discover-page',
+  imports: [CandidateList, IonIcon, Page, RouterLink, SearchBox, SelectionButton, TranslocoPipe],
+  templateUrl: './discover.page.html',
+  styleUrl: './discover.page.css',
+})
+export class DiscoverPage {
+  readonly #companies = inject(CompaniesState);
+  readonly #host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  readonly #leaks = inject(LeaksState);
+  readonly #packs = inject(ServerData).query<CompanyPack[]>('/company-packs', 'never');
+
+  protected readonly importIcon = keyOutline;
+  protected readonly selection = inject(Selection);
+  protected readonly search = new CompanySearch();
+  protected readonly data = [
+    this.#packs,
+    this.#leaks.hits,
+    this.#leaks.addresses,
+    this.search.results,
+  ];
+
+  protected readonly term = computed(() => this.search.results.value()?.term);
+  protected readonly found = computed(() => this.#rowsOf(this.search.results.value()?.companies));
+  protected readonly leaked = computed(() =>
+    leakCandidates(this.#leaks.hits.value() ?? [], this.#leaks.addresses.value() ?? []),
+  );
+  protected readonly packs = computed(() =>
+    (this.#packs.value() ?? []).map((pack) => ({ ...pack, rows: this.#rowsOf(pack.companies) })),
+  );
+
+  protected tickedIn(rows: Candidate[]): number {
+    return rows.filter((row) => this.selection.has(row)).length;
+  }
+
+  /** After a tap, typing starts the next search. Someone who ticks by keyboard keeps their place. */
+  protected searchOn(box: HTMLInputElement): void {
+    if (box.matches(':focus-visible')) return;
+    const field = this.#host.querySelector<HTMLInputElement>('input[type=search]');
+    field?.focus();
+    field?.select();
+  }
+
+  #rowsOf(companies: Company[] = []): Candidate[] {
+    return companies.map((company) => ({
+      companyId: company.id,
+      name: company.displayName,
+      detail: this.#companies.describe(company),
+      logins: [],
+    }));
+  }
+}

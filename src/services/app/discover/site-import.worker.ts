@@ -1,0 +1,9 @@
+import { importSites } from '../../../shared/discovery/site-import.ts';
+
+addEventListener('message', ({ data }: MessageEvent<Blob>) => {
+  void data
+    .text()
+    .then(importSites)
+    .catch(() => ({ code: 'import_failed' }))
+    .then((result) => postMessage(result));
+});
