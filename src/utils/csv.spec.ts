@@ -33,10 +33,10 @@ describe('readCsv', () => {
     expect(readCsv('a,b\n1,2', COLUMNS)).toBeUndefined();
   });
 
-  it('gives back any cells, whatever the separator', () => {
+  it('gives back any cells, whatever the separator', async () => {
     const cell = fc.string({ unit: fc.constantFrom(...'ab é,;|"\n\t') }).map((text) => `x${text}x`);
     const rows = fc.array(fc.record({ name: cell, privacyEmail: cell }), { minLength: 1 });
-    fc.assert(
+    await fc.assert(
       fc.property(rows, fc.constantFrom(',', ';', '\t', '|'), (data, delimiter) => {
         expect(cellsOf(Papa.unparse(data, { delimiter }))).toEqual(data);
       }),

@@ -11,9 +11,9 @@ it('encodes as RFC 6068 asks', () => {
   );
 });
 
-it('carries any text unchanged, and in no other field', () => {
+it('carries any text unchanged, and in no other field', async () => {
   const lines = fc.array(fc.string({ unit: 'grapheme' }));
-  fc.assert(
+  await fc.assert(
     fc.property(lines, (all) => {
       const { searchParams } = new URL(mailtoLink({ to, subject: 's', body: all.join('\n') }).url);
       expect([...searchParams]).toEqual([

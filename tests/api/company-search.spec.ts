@@ -80,7 +80,7 @@ describe('on the starter list', () => {
   it('ranks any text without a repeated company', async () => {
     const { index } = await server.ctx.catalogue.snapshot();
     const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), fc.webUrl(), fc.lorem());
-    fc.assert(
+    await fc.assert(
       fc.property(texts, (text) => {
         const ids = index.search(text, 'DE').map(({ company }) => company.id);
         expect(new Set(ids).size).toBe(ids.length);
@@ -91,7 +91,7 @@ describe('on the starter list', () => {
   it('forgives any one dropped or swapped letter of a well-known name', async () => {
     const { index } = await server.ctx.catalogue.snapshot();
     const names = fc.constantFrom('instagram', 'microsoft', 'spotify', 'zalando', 'ryanair');
-    fc.assert(
+    await fc.assert(
       fc.property(names, fc.nat(5), fc.boolean(), (name, at, swap) => {
         const slip = name.slice(0, at) + name[at + 1] + (swap ? name[at] : '') + name.slice(at + 2);
         expect(index.search(slip, 'FR')[0].company.slug).toBe(name);

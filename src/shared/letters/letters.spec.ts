@@ -71,12 +71,12 @@ describe('a request', () => {
     expect(textFor({ brand: LETTER_REQUEST.recipient.name })).not.toContain('concerns');
   });
 
-  it("keeps the user's words as they are", () => {
+  it("keeps the user's words as they are", async () => {
     const words = fc.oneof(
       fc.constant("100% & a+b#c {name}\n'{' <b>"),
       fc.string({ unit: 'grapheme' }),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(words, (text) => {
         const typed = `[${text}]`;
         const letter = textFor({
@@ -92,8 +92,8 @@ describe('a request', () => {
 });
 
 describe('a follow-up', () => {
-  it('never calls the company late before its legal deadline has passed', () => {
-    fc.assert(
+  it('never calls the company late before its legal deadline has passed', async () => {
+    await fc.assert(
       fc.property(anyTimeline, anyDay, (timeline, today) => {
         const request = requestAfter(timeline);
         for (const kind of followUpsFor(request)) {

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { answersQualify } from './claim-eligibility.ts';
 
-it('needs every answer, each as required and never contradicted', () => {
-  fc.assert(
+it('needs every answer, each as required and never contradicted', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.boolean(), { minLength: 1 }), fc.nat(), (required, pick) => {
       const questions = required.map((requiredAnswer, at) => ({ id: `q${at}`, requiredAnswer }));
       const right = required.map((answer, at) => ({ questionId: `q${at}`, answer }));

@@ -32,8 +32,8 @@ describe('matchClaim', () => {
     });
   });
 
-  it('never matches a part of a name, domain or id', () => {
-    fc.assert(
+  it('never matches a part of a name, domain or id', async () => {
+    await fc.assert(
       fc.property(fc.stringMatching(/^[b-dx]{1,8}$/), (more) => {
         const other = trace({
           companyId: `meta-ireland${more}`,
@@ -67,7 +67,7 @@ describe('matchClaim', () => {
 });
 
 describe('rankClaims', () => {
-  it('gives one order, whatever the order of the catalogue', () => {
+  it('gives one order, whatever the order of the catalogue', async () => {
     const ranked = [
       { reasons: ['thisLeak', 'country'] },
       { reasons: ['leak', 'request', 'country'] },
@@ -79,7 +79,7 @@ describe('rankClaims', () => {
       { reasons: [], eligible: false },
       { reasons: ['thisLeak', 'country'], eligible: false, closesAt: '2026-01-01' },
     ].map((fields) => ({ ...claim(), eligible: true, ...fields }));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.shuffledSubarray(ranked, { minLength: ranked.length }), (claims) => {
         expect(rankClaims(claims, today)).toEqual(ranked);
       }),

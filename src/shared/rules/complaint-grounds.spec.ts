@@ -59,9 +59,9 @@ describe('what a complaint alleges', () => {
     expect(allegationsOf(events, DEADLINE, '2027-05-01').missing).toEqual([]);
   });
 
-  it('never goes beyond the timeline', () => {
+  it('never goes beyond the timeline', async () => {
     const replies = fc.array(fc.tuple(fc.constantFrom(...REPLY_KINDS), fc.nat(30), fc.boolean()));
-    fc.assert(
+    await fc.assert(
       fc.property(replies, fc.integer({ min: -20, max: 20 }), (specs, offset) => {
         const today = addDays(DEADLINE, offset);
         const events = specs.map(([kind, ago, late]) =>

@@ -23,12 +23,12 @@ describe('on every day of eight years', () => {
     );
   });
 
-  it('the legal deadline is the first working day from the end of the period', () => {
+  it('the legal deadline is the first working day from the end of the period', async () => {
     const holidays = fc.uniqueArray(fc.constantFrom(...EIGHT_YEARS), {
       minLength: 200,
       maxLength: 400,
     });
-    fc.assert(
+    await fc.assert(
       fc.property(holidays, fc.boolean(), fc.nat(40), (days, extended, pausedDays) => {
         const closed = new Set(days);
         const isHoliday = (day) => closed.has(day);

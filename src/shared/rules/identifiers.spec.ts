@@ -35,8 +35,8 @@ test("the addresses of a leak replace the account's", () => {
   expect(withEmails(start, [])).toEqual(start);
 });
 
-test('what the user types stays as it is', () => {
-  fc.assert(
+test('what the user types stays as it is', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) => {
       const value = `[${text}]`;
       const labelled = { ...need('other', true, 'Card'), value };

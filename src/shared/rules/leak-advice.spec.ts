@@ -45,9 +45,9 @@ test.for([
   expect(stepsFor(leak)).toEqual([...steps, 'beware_phishing']);
 });
 
-test('more exposed data never lowers the severity or takes a step away', () => {
+test('more exposed data never lowers the severity or takes a step away', async () => {
   const rank = (leak) => ['low', 'medium', 'high'].indexOf(severityOf(leak));
-  fc.assert(
+  await fc.assert(
     fc.property(dataClasses, dataClasses, (some, more) => {
       const [small, large] = [breach(...some), breach(...more, ...some)];
       expect(rank(large)).toBeGreaterThanOrEqual(rank(small));
@@ -56,9 +56,9 @@ test('more exposed data never lowers the severity or takes a step away', () => {
   );
 });
 
-test('every name shows as a type with a text, or as it came', () => {
+test('every name shows as a type with a text, or as it came', async () => {
   const messages = flattenMessages([texts]);
-  fc.assert(
+  await fc.assert(
     fc.property(dataClasses, (names) => {
       const { types, others } = plainDataTypes(names);
       for (const name of names) {

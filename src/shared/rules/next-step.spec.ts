@@ -83,7 +83,7 @@ describe('the next step', () => {
     expect(nextStep(requestAfter(timeline), `2027-${today}`)).toEqual(step);
   });
 
-  it('is always something that the request allows', () => {
+  it('is always something that the request allows', async () => {
     const actions = {
       resend: 'send',
       answer_identity: 'identity',
@@ -92,7 +92,7 @@ describe('the next step', () => {
       follow_up: 'follow_up',
       close: 'close',
     };
-    fc.assert(
+    await fc.assert(
       fc.property(
         anyTimeline,
         fc.constantFrom(...REQUEST_TYPES),

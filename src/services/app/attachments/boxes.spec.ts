@@ -7,9 +7,9 @@ const point = fc.record({ x: between(0, 1), y: between(0, 1) });
 const drag = fc.record({ x: between(-2, 2), y: between(-2, 2) });
 const ROUNDING = 1e-9;
 
-test('a box stays on the picture and visible, however it is drawn, moved and resized', () => {
+test('a box stays on the picture and visible, however it is drawn, moved and resized', async () => {
   const steps = fc.array(fc.tuple(fc.constantFrom(moved, resized), drag));
-  fc.assert(
+  await fc.assert(
     fc.property(point, drag, steps, (start, by, changes) => {
       for (const first of [boxFrom(start, by), boxAround(start)]) {
         const box = changes.reduce((last, [change, step]) => change(last, step), first);
@@ -21,8 +21,8 @@ test('a box stays on the picture and visible, however it is drawn, moved and res
   );
 });
 
-test('a drawn box covers both ends of the drag', () => {
-  fc.assert(
+test('a drawn box covers both ends of the drag', async () => {
+  await fc.assert(
     fc.property(point, point, (start, end) => {
       const box = boxFrom(start, { x: end.x - start.x, y: end.y - start.y });
       for (const { x, y } of [start, end]) {

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deviceOf, networkOf } from './caller.ts';
 
-test('every spelling of an address in one /64 is one network', () => {
+test('every spelling of an address in one /64 is one network', async () => {
   const groups = fc.array(fc.constantFrom('0', '1', 'db8', 'ffff'), { minLength: 4, maxLength: 4 });
-  fc.assert(
+  await fc.assert(
     fc.property(groups, groups, (network, host) => {
       const full = [...network, ...host].join(':');
       const short = new URL(`http://[${full}]`).hostname.slice(1, -1);

@@ -13,9 +13,9 @@ test.for([
   expect(fileNameFor(given, type)).toBe(name);
 });
 
-test('any name becomes one short, visible name with the right ending', () => {
+test('any name becomes one short, visible name with the right ending', async () => {
   const text = fc.string({ unit: 'binary', maxLength: 300, size: 'max' });
-  fc.assert(
+  await fc.assert(
     fc.property(text, (given) => {
       const name = fileNameFor(given, 'application/pdf');
       expect(name).toMatch(/^(?!\.)[^/\\\p{Cc}\p{Cs}\p{Bidi_Control}]{1,120}\.pdf$/iu);

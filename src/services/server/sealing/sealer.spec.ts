@@ -11,8 +11,8 @@ const inPieces = (bytes, size) =>
     bytes.subarray(i * size, (i + 1) * size),
   );
 
-test('any text opens as it was sealed', () => {
-  fc.assert(
+test('any text opens as it was sealed', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (text) => {
       expect(
         sealer.unseal('users', { id: 'a', sealed: sealer.seal('users', 'a', { text }) }),

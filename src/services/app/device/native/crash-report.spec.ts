@@ -5,9 +5,9 @@ import { crashReport } from './crash-report.ts';
 const FRAMES = '\n    at save (https://localhost/chunk-AB12CD34.js:2:917)';
 const POSITION = { fileName: 'chunk-AB12CD34.js', lineNumber: 2, functionName: 'column 917' };
 
-test('a report is the same whatever the error says or calls itself', () => {
+test('a report is the same whatever the error says or calls itself', async () => {
   const text = fc.oneof(fc.string(), fc.constant('at x (https://localhost/main-MARKER00.js:1:1)'));
-  fc.assert(
+  await fc.assert(
     fc.property(text, fc.string(), (message, name) => {
       const error = Object.assign(new TypeError(`"${message}"`), { name });
       error.stack = `TypeError: ${error.message}${FRAMES}`;
