@@ -17,6 +17,8 @@ const LOOKS = [
   { name: 'phone, light', width: 390, colorScheme: 'light' },
   { name: '320 px, dark, 200% text', width: 320, colorScheme: 'dark', textSize: '200%' },
   { name: 'desktop, dark', width: 1280, colorScheme: 'dark' },
+  { name: '320 px, German', width: 320, colorScheme: 'light', language: 'de' },
+  { name: '320 px, Greek', width: 320, colorScheme: 'light', language: 'el' },
 ];
 
 /** Text that reaches past the side of the screen, or that its box cuts off. */

@@ -115,3 +115,20 @@ test.describe('when the session ends in the middle of a form', () => {
     expect(await stored(page)).not.toContain('Keep me');
   });
 });
+
+test('signing out in one browser tab signs the other out too', async ({
+  page,
+  context,
+  server,
+  openAs,
+  front,
+}) => {
+  await openAs(await server.signUp(), '/requests/new/spotify');
+  await front.getByLabel('Note (optional)').fill('Keep me');
+  const other = await context.newPage();
+  await other.goto('/profile');
+  await other.getByRole('button', { name: 'Sign out' }).click();
+  await expect(other).toHaveURL(/welcome/);
+  await expect(page).toHaveURL(/welcome/);
+  expect(await stored(page)).not.toContain('Keep me');
+});

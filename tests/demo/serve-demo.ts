@@ -4,7 +4,7 @@ import { startLeakStandIn } from '../support/leaks.ts';
 import { startServer } from '../support/server.ts';
 import { fillSampleAccount } from './sample-account.ts';
 
-let sample;
+const demo = {};
 
 /** `/demo` signs the browser in to the sample account. Only this demo server has it. */
 function addRoutes(http) {
@@ -16,7 +16,7 @@ function addRoutes(http) {
   http.get('/demo.js', (_request, reply) =>
     reply.type('text/javascript').send(`
       localStorage.clear();
-      localStorage.setItem('CapacitorStorage.session:token', '${JSON.stringify(sample.user.token)}');
+      localStorage.setItem('CapacitorStorage.session:token', '${JSON.stringify(demo.user.token)}');
       location.replace('/requests');`),
   );
 }
@@ -25,12 +25,12 @@ const standIn = await startLeakStandIn();
 const terminal = createTransport({});
 const server = await startServer(
   { ...standIn.env, LOG_LEVEL: 'silent', OPERATOR_NAME: 'Demo (not a real service)' },
-  { addRoutes, onMail: (mail) => sample && terminal.send(mail) },
+  { addRoutes, onMail: (mail) => demo.user && terminal.send(mail) },
 );
-sample = await fillSampleAccount(server, standIn);
+demo.user = (await fillSampleAccount(server, standIn)).user;
 
 console.log(`Open the demo: ${server.url}/demo
-Or sign in as ${sample.user.email} with the password ${PASSWORD}
+Or sign in as ${demo.user.email} with the password ${PASSWORD}
 Its requests, leaks and sample claims are made up. Ctrl+C stops it and removes ${server.ctx.settings.DATA_DIR}`);
 
 await new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));

@@ -8,7 +8,7 @@ import {
   type ValidationError,
 } from '@angular/forms/signals';
 import * as z from 'zod/mini';
-import { fieldProblems } from '../../shared/contracts/errors.ts';
+import { fieldProblems, type Problem } from '../../shared/contracts/errors.ts';
 import { ApiError } from './api/api-error.ts';
 import { DeviceStorage, type StorageKey } from './device/storage.ts';
 import { Language } from './language.ts';
@@ -24,6 +24,11 @@ interface Options<Model, Body> {
 }
 
 type FieldError = ValidationError.WithOptionalFieldTree;
+
+/** The API lists the values that it takes. A form shows them already, under other names. */
+function inFormWords(problem: Problem): Problem {
+  return problem.code === 'not_an_option' ? { code: 'choose_one' } : problem;
+}
 
 /** A signal form that checks a contract, shows the server's errors and survives a reload. */
 export class Form<Model extends object, Body> {
@@ -120,7 +125,7 @@ export class Form<Model extends object, Body> {
   #violations(): FieldError[] {
     const problems = fieldProblems(this.#parse().error?.issues ?? []);
     return Object.entries(problems).map(([path, problem]) =>
-      this.#errorAt(path, this.#language.describe(problem)),
+      this.#errorAt(path, this.#language.describe(inFormWords(problem))),
     );
   }
 

@@ -19,6 +19,10 @@ export class DeviceStorage {
   readonly #closed = new Set<string>();
 
   async load(): Promise<void> {
+    // Once another browser tab has signed out or in, this one must store nothing more.
+    addEventListener('storage', ({ key }) => {
+      if (key?.endsWith('.session:token')) location.reload();
+    });
     const { keys } = await store.keys();
     await Promise.all(
       keys.map(async (key) => {

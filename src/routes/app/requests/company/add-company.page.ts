@@ -9,30 +9,20 @@ import { FormError } from '../../components/form-error.ts';
 import { Page } from '../../components/page.ts';
 import { routeParam } from '../../components/route-param.ts';
 import { TextField } from '../../components/text-field.ts';
+import { ContactFields } from '../contact-fields.ts';
 
 @Component({
   selector: 'app-add-company-page',
-  imports: [FormError, IonButton, Page, TextField, TranslocoPipe],
+  imports: [ContactFields, FormError, IonButton, Page, TextField, TranslocoPipe],
   template: `
     <app-page back="/requests/new" [heading]="'search.add' | transloco">
       <form id="add-company" class="stack" novalidate (submit)="$event.preventDefault(); add()">
         <p class="soft">{{ 'search.addIntro' | transloco }}</p>
         <app-text-field [field]="form.fields.name" [label]="'search.name' | transloco" />
-        <app-text-field
-          kind="email"
-          [field]="form.fields.privacyEmail"
-          [label]="'contact.email' | transloco"
-        />
-        <app-text-field
-          kind="url"
-          [field]="form.fields.formUrl"
-          [label]="'contact.formUrl' | transloco"
-        />
-        <app-text-field
-          kind="multiline"
-          [field]="form.fields.address"
-          [label]="'contact.address' | transloco"
-          [hint]="'contact.addressHint' | transloco"
+        <app-contact-fields
+          [email]="form.fields.privacyEmail"
+          [formUrl]="form.fields.formUrl"
+          [address]="form.fields.address"
         />
       </form>
       <app-form-error footer [message]="form.error()" />

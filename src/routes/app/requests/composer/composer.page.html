@@ -42,35 +42,16 @@
     [open]="unreachable() || composition.bounced.length > 0 || form.fields.contact().invalid()"
   >
     <summary>{{ 'composer.otherAddress' | transloco }}</summary>
-    <div class="stack">
-      <app-text-field
-        kind="email"
-        [field]="form.fields.contact.email"
-        [label]="'contact.email' | transloco"
-      />
-      <app-text-field
-        kind="url"
-        [field]="form.fields.contact.formUrl"
-        [label]="'contact.formUrl' | transloco"
-      />
-      <app-text-field
-        kind="multiline"
-        [field]="form.fields.contact.address"
-        [label]="'contact.address' | transloco"
-        [hint]="'contact.addressHint' | transloco"
-      />
-    </div>
+    <app-contact-fields
+      [email]="form.fields.contact.email"
+      [formUrl]="form.fields.contact.formUrl"
+      [address]="form.fields.contact.address"
+    />
   </details>
 
-  <section class="stack tight">
-    <h2>{{ 'requests.letter' | transloco }}</h2>
-    <app-select-field
-      [field]="form.fields.language"
-      [label]="'send.language' | transloco"
-      [options]="languages()"
-    />
-    <app-letter-preview [letter]="composer.letter()" [render]="composer.render" />
-  </section>
+  <app-letter-section [language]="form.fields.language"
+    ><app-letter-preview [letter]="composer.letter()" [render]="composer.render"
+  /></app-letter-section>
   } @if (composer.composition()) {
   <div footer class="stack tight">
     <app-form-error [message]="form.error()" />

@@ -8,7 +8,6 @@ import { DeviceBrowser } from '../../../../services/app/device/browser.ts';
 import { DeviceStorage } from '../../../../services/app/device/storage.ts';
 import { LeaksState } from '../../../../services/app/leaks/leaks.state.ts';
 import { LetterSender } from '../../../../services/app/letters/letter-sender.ts';
-import { letterLanguageOptions } from '../../../../services/app/letters/letter-texts.ts';
 import { Composer } from '../../../../services/app/requests/composer.ts';
 import {
   compositionForCompany,
@@ -25,8 +24,9 @@ import { LetterPreview } from '../../components/letter-preview.ts';
 import { Notice } from '../../components/notice.ts';
 import { Page } from '../../components/page.ts';
 import { routeParam } from '../../components/route-param.ts';
-import { SelectField } from '../../components/select-field.ts';
 import { TextField } from '../../components/text-field.ts';
+import { ContactFields } from '../contact-fields.ts';
+import { LetterSection } from '../letter-section.ts';
 import { DemandFields } from './demand-fields.ts';
 import { IdentifierFields } from './identifier-fields.ts';
 
@@ -35,14 +35,15 @@ import { IdentifierFields } from './identifier-fields.ts';
   selector: 'app-composer-page',
   imports: [
     CompanyLabel,
+    ContactFields,
     DemandFields,
     FormError,
     IdentifierFields,
     IonButton,
     LetterPreview,
+    LetterSection,
     Notice,
     Page,
-    SelectField,
     TextField,
     TranslocoPipe,
   ],
@@ -67,7 +68,6 @@ export class ComposerPage {
 
   protected readonly browser = inject(DeviceBrowser);
   protected readonly destinationOf = destinationOf;
-  protected readonly languages = letterLanguageOptions();
   protected readonly draftId = routeParam('id');
   readonly #draft = this.#requests.one(this.draftId);
   protected readonly source = this.draftId ? this.#draft : this.#company;

@@ -23,15 +23,9 @@
   <app-send-options [outgoing]="outgoing" />
   <app-sending-fields [fields]="form.fields" [outgoing]="outgoing" />
   }
-  <section class="stack tight">
-    <h2>{{ 'requests.letter' | transloco }}</h2>
-    <app-select-field
-      [field]="form.fields.language"
-      [label]="'send.language' | transloco"
-      [options]="languages()"
-    />
-    <app-letter-preview [letter]="chosen.outgoing?.letter" [render]="chosen.render" />
-  </section>
+  <app-letter-section [language]="form.fields.language"
+    ><app-letter-preview [letter]="chosen.outgoing?.letter" [render]="chosen.render"
+  /></app-letter-section>
   } @else if (request()) {
   <p class="soft">{{ 'errors.step_not_allowed' | transloco }}</p>
   } @if (chosen()?.outgoing; as outgoing) {

@@ -1,10 +1,7 @@
 import { Component, computed, inject } from '@angular/core';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { Form } from '../../../../services/app/form.ts';
-import {
-  letterLanguageOptions,
-  letterTextsIn,
-} from '../../../../services/app/letters/letter-texts.ts';
+import { letterTextsIn } from '../../../../services/app/letters/letter-texts.ts';
 import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
 import type { Letter } from '../../../../shared/contracts/letter.contract.ts';
 import { followUpSchema } from '../../../../shared/contracts/request-steps.contract.ts';
@@ -27,6 +24,7 @@ import { SelectField } from '../../components/select-field.ts';
 import { SendFooter } from '../../components/send-footer.ts';
 import { SendOptions } from '../../components/send-options.ts';
 import { TextField } from '../../components/text-field.ts';
+import { LetterSection } from '../letter-section.ts';
 import { RequestScreen } from '../request-screen.ts';
 import { SendingFields } from './sending-fields.ts';
 
@@ -35,6 +33,7 @@ import { SendingFields } from './sending-fields.ts';
   imports: [
     DayPipe,
     LetterPreview,
+    LetterSection,
     Notice,
     Page,
     SelectField,
@@ -61,7 +60,6 @@ export class FollowUpPage extends RequestScreen {
     schema: followUpSchema,
   });
   protected readonly kinds = translatedOptions(this.#fitting, 'followUp.kind');
-  protected readonly languages = letterLanguageOptions();
 
   /** The chosen follow-up, once the request is there and allows it. */
   protected readonly chosen = computed(() => {
