@@ -15,7 +15,7 @@ import { spendAsClient, spendSignIn } from './throttle.ts';
 import { userFromRow } from './user.ts';
 import { findByEmail } from './users.store.ts';
 
-function newUserRow(
+export function newUserRow(
   ctx: Context,
   email: string,
   passwordHash: string,
