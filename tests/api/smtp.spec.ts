@@ -55,8 +55,8 @@ test('mails that are refused for good do not hold up the others', async () => {
   expect(server.logs.join()).not.toContain('example.org');
 });
 
-test('a password leaves the machine only over TLS', () => {
-  const requiresTls = (url) => connectSmtp(url).transporter.options.requireTLS;
-  expect(requiresTls('smtp://user:secret@mail.example.com')).toBe(true);
-  expect(requiresTls('smtp://user:secret@127.0.0.1')).toBe(false);
+test('a password leaves the machine only over TLS', async () => {
+  const requiresTls = async (url) => (await connectSmtp(url)).transporter.options.requireTLS;
+  expect(await requiresTls('smtp://user:secret@mail.example.com')).toBe(true);
+  expect(await requiresTls('smtp://user:secret@127.0.0.1')).toBe(false);
 });

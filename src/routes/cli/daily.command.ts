@@ -1,5 +1,4 @@
 import type { Command } from 'commander';
-import { runDailyJobs } from '../../services/server/jobs/jobs.ts';
 import { withContext } from './run.ts';
 
 export function dailyCommand(program: Command): void {
@@ -8,6 +7,8 @@ export function dailyCommand(program: Command): void {
     .description('mark overdue requests, send reminders and remove what has expired')
     .action(() =>
       withContext(async (ctx) => {
+        // Loaded here, so that the other commands start without the calendar of holidays.
+        const { runDailyJobs } = await import('../../services/server/jobs/jobs.ts');
         for (const [job, count] of Object.entries(await runDailyJobs(ctx)))
           console.log(`${job}: ${count}`);
       }),

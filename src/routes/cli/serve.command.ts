@@ -1,7 +1,6 @@
 import type { Command } from 'commander';
 import { collectDefaultMetrics } from 'prom-client';
 import { closeContext, openContext, type Context } from '../../services/server/context.ts';
-import { JOBS } from '../../services/server/jobs/jobs.ts';
 import { scheduleJobs } from '../../services/server/jobs/scheduler.ts';
 import { readSettings } from '../../services/server/settings.ts';
 import { withContext } from './run.ts';
@@ -12,7 +11,8 @@ function stopSignal(): Promise<unknown> {
 }
 
 async function serveUntilStopped(ctx: Context): Promise<void> {
-  // Loaded here, so that the other commands start without Fastify.
+  // Loaded here, so that the other commands start without Fastify and the calendar of holidays.
+  const { JOBS } = await import('../../services/server/jobs/jobs.ts');
   const { buildHttp } = await import('../server/http/http.ts');
   const { drain } = await import('../server/http/load.ts');
   const { HOST, PORT, PUBLIC_URL, DATA_DIR, SMTP_URL } = ctx.settings;

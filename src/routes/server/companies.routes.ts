@@ -19,7 +19,7 @@ import { companyDiscoveryRoutes } from './company-discovery.routes.ts';
 import { USER, type Api } from './http/api.ts';
 
 export function companiesRoutes(api: Api, ctx: Context): void {
-  void api.register((scope: Api) => companyDiscoveryRoutes(scope, ctx));
+  companyDiscoveryRoutes(api, ctx);
 
   api.get(
     '/companies',

@@ -1,14 +1,10 @@
-import compress from '@fastify/compress';
 import * as z from 'zod/mini';
 import type { Context } from '../../services/server/context.ts';
 import { companyPackSchema, domainIndexSchema } from '../../shared/contracts/companies.contract.ts';
 import { noContent } from '../../shared/contracts/fields.ts';
 import { USER, type Api } from './http/api.ts';
 
-/** These answers hold nothing secret and nothing that the caller wrote, so compression is safe. */
-export async function companyDiscoveryRoutes(api: Api, { catalogue }: Context): Promise<void> {
-  await api.register(compress, { globalDecompression: false });
-
+export function companyDiscoveryRoutes(api: Api, { catalogue }: Context): void {
   api.get(
     '/company-packs',
     {

@@ -26,7 +26,7 @@ async function checkFiles(settings: Settings): Promise<string> {
 
 async function checkMail({ SMTP_URL }: Settings): Promise<string> {
   if (!SMTP_URL) return 'SMTP_URL is unset, so mail is printed.';
-  await connectSmtp(SMTP_URL).verify();
+  await (await connectSmtp(SMTP_URL)).verify();
   return 'The SMTP server accepts the connection.';
 }
 

@@ -10,6 +10,7 @@ import { languageOf, sendError } from './errors.ts';
 import { validateInput } from './input.ts';
 import { shedLoad } from './load.ts';
 import { describeApi } from './openapi.ts';
+import { shapeOutput } from './output.ts';
 import { limitRate, protectOrigin } from './protection.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -26,6 +27,7 @@ async function serveApi(api: Api, ctx: Context): Promise<void> {
   shedLoad(api, ctx);
   guardAccess(api, ctx);
   validateInput(api);
+  await shapeOutput(api);
   // The route's pattern, as the address itself may hold search text.
   api.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     const route = routeOptions.url;

@@ -1,4 +1,3 @@
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { Failure, invalidField } from '../../../services/server/failure.ts';
 import { fieldProblems } from '../../../shared/contracts/errors.ts';
@@ -43,5 +42,4 @@ export function validateInput(api: Api): void {
       error: new Failure(422, 'invalid_input', { fields: fieldProblems(result.error.issues) }),
     };
   });
-  api.setSerializerCompiler(serializerCompiler);
 }

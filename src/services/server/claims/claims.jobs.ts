@@ -4,6 +4,7 @@ import { after, HOUR } from '../../../utils/instant.ts';
 import { todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
 import { Failure } from '../failure.ts';
+import { inTurns } from '../jobs/in-turns.ts';
 import { DAILY, type Job } from '../jobs/job.ts';
 import { readClaim } from './claims.store.ts';
 import { acrossUsers } from './participants.store.ts';
@@ -46,8 +47,8 @@ function unlessUserIsGone(error: unknown): false {
 
 async function remindToRegister(ctx: Context, stopping: AbortSignal): Promise<number> {
   let sent = 0;
-  for await (const [user, { id }] of acrossUsers(ctx, { dueBy: ctx.now().toISOString() })) {
-    if (stopping.aborted) break;
+  const due = acrossUsers(ctx, { dueBy: ctx.now().toISOString() });
+  for await (const [user, { id }] of inTurns(due, stopping)) {
     if (await remind(ctx, user, id).catch(unlessUserIsGone)) sent += 1;
   }
   return sent;

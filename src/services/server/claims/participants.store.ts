@@ -1,13 +1,12 @@
 import type { ParticipantQuery } from '../../../shared/contracts/participations.contract.ts';
 import { userFromRow, type User } from '../account/user.ts';
 import type { Core } from '../core.ts';
+import { pagesOf } from '../database/pages.ts';
 import {
   claimHashOf,
   openParticipation,
   type StoredParticipation,
 } from './participations.store.ts';
-
-const PAGE = 500;
 
 interface Filter extends ParticipantQuery {
   id?: string;
@@ -21,13 +20,13 @@ export async function* acrossUsers(
   { id, claimId, status, dueBy }: Filter,
 ): AsyncGenerator<[User, StoredParticipation]> {
   const { sql } = core.db;
-  let query = sql.selectFrom('participations').selectAll().orderBy('id').limit(PAGE);
+  let query = sql.selectFrom('participations').selectAll();
   if (id) query = query.where('id', '=', id);
   if (claimId) query = query.where('claimHash', '=', claimHashOf(core, claimId));
   if (status) query = query.where('status', '=', status);
   if (dueBy) query = query.where('remindAt', '<=', dueBy);
 
-  for (let rows = await query.execute(); rows.length > 0;) {
+  for await (const rows of pagesOf(sql, query, dueBy ? ['remindAt', 'id'] : ['id'])) {
     const ids = rows.map(({ userId }) => userId);
     const owners = await sql.selectFrom('users').selectAll().where('id', 'in', ids).execute();
     const users = new Map(owners.map((owner) => [owner.id, userFromRow(core, owner)]));
@@ -35,6 +34,5 @@ export async function* acrossUsers(
       const user = users.get(row.userId);
       if (user) yield [user, openParticipation(user, row)];
     }
-    rows = await query.where('id', '>', rows.at(-1)?.id ?? '').execute();
   }
 }

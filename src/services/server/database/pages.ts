@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Sql } from './database.ts';
 
 const PAGE_SIZE = 500;
@@ -8,16 +8,17 @@ export async function countRows(db: Sql, table: string): Promise<number> {
   return (await counted.execute(db)).rows[0]?.count ?? 0;
 }
 
-/** Every row of a table, in the order of its key. A table without one comes as a single page. */
+/** Every row of a table or query, in the order of a key. Without one they come as a single page. */
 export async function* pagesOf<Row extends Record<string, unknown>>(
   db: Sql,
-  table: string,
+  source: string | Expression<Row>,
   key: (keyof Row & string)[],
 ): AsyncGenerator<Row[]> {
+  const from = typeof source === 'string' ? sql.id(source) : sql`${source} as source`;
   const columns = sql.join(key.map((column) => sql.id(column)));
   const order = key.length > 0 ? sql`order by ${columns} limit ${PAGE_SIZE}` : sql``;
   for (let rest = sql``; ;) {
-    const { rows } = await sql<Row>`select * from ${sql.id(table)} ${rest} ${order}`.execute(db);
+    const { rows } = await sql<Row>`select * from ${from} ${rest} ${order}`.execute(db);
     const last = rows.at(-1);
     if (last) yield rows;
     if (!last || key.length === 0) return;

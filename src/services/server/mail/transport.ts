@@ -1,4 +1,4 @@
-import nodemailer, { type Transporter } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import { SECOND } from '../../../utils/instant.ts';
 import { isLoopback, type Settings } from '../settings.ts';
 
@@ -21,7 +21,9 @@ const terminal: MailTransport = {
   },
 };
 
-export function connectSmtp(address: string): Transporter {
+export async function connectSmtp(address: string): Promise<Transporter> {
+  // Slow to load, and most commands send no mail.
+  const { default: nodemailer } = await import('nodemailer');
   const url = new URL(address);
   const defaults = {
     connectionTimeout: 10 * SECOND,
@@ -43,9 +45,10 @@ export function concernsOneMail(error: unknown): boolean {
 
 export function createTransport({ SMTP_URL, MAIL_FROM }: Settings): MailTransport {
   if (!SMTP_URL) return terminal;
-  const smtp = connectSmtp(SMTP_URL);
+  let smtp: Transporter | undefined;
   return {
     async send({ to, subject, text }) {
+      smtp ??= await connectSmtp(SMTP_URL);
       await smtp.sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text });
     },
   };

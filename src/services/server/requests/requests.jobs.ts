@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
 import { remindersFor, type Reminder } from '../../../shared/rules/reminders.ts';
 import { dayAt, type Day } from '../../../utils/day.ts';
 import { findUser, todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
 import type { Trx } from '../database/database.ts';
+import { inTurns } from '../jobs/in-turns.ts';
 import { DAILY, type Job } from '../jobs/job.ts';
 import { readRequests, updateDossier, usersWakingBy, withTimelines } from './requests.store.ts';
 import type { Dossier } from './stored-request.ts';
@@ -46,10 +46,9 @@ async function attendUser(ctx: Context, trx: Trx, user: User): Promise<number> {
 
 /** Marks requests overdue and mails reminders. One user's failure does not hold up the others. */
 async function attendDeadlines(ctx: Context, stopping: AbortSignal): Promise<number> {
-  const waking = await usersWakingBy(ctx.db.sql, dayAt(ctx.now(), EARLIEST_TIME_ZONE));
+  const waking = usersWakingBy(ctx.db.sql, dayAt(ctx.now(), EARLIEST_TIME_ZONE));
   let attended = 0;
-  for (const [userId, day] of waking) {
-    if (stopping.aborted) break;
+  for await (const [userId, day] of inTurns(waking, stopping)) {
     try {
       const user = await findUser(ctx, ctx.db.sql, userId);
       if (!user || todayOf(ctx, user) < day) continue;
@@ -57,8 +56,6 @@ async function attendDeadlines(ctx: Context, stopping: AbortSignal): Promise<num
     } catch (err) {
       ctx.log.error({ err }, "could not attend to a user's deadlines");
     }
-    // SQLite answers without ever yielding, which would keep calls waiting.
-    await setImmediate();
   }
   return attended;
 }

@@ -4,6 +4,7 @@ import type { Day } from '../../../utils/day.ts';
 import type { User } from '../account/user.ts';
 import type { Core } from '../core.ts';
 import type { Sql, Trx } from '../database/database.ts';
+import { pagesOf } from '../database/pages.ts';
 import { found } from '../failure.ts';
 import type { RequestTables } from './requests.tables.ts';
 import type { Content, Dossier, StoredEvent, StoredRequest } from './stored-request.ts';
@@ -146,14 +147,10 @@ export async function deleteRequestRow(trx: Trx, id: string): Promise<void> {
   await trx.deleteFrom('requests').where('id', '=', id).execute();
 }
 
-/** For each user with work up to this day, the earliest such day. Reads the index alone. */
-export async function usersWakingBy(sql: Sql, day: Day): Promise<Map<string, Day>> {
-  const rows = await sql
-    .selectFrom('requests')
-    .select(['wakeOn', 'userId'])
-    .distinct()
-    .where('wakeOn', '<=', day)
-    .orderBy('wakeOn', 'desc')
-    .execute();
-  return new Map(rows.map(({ userId, wakeOn }) => [userId, wakeOn ?? day]));
+/** Each user with work up to this day, and the day of that work. Reads the index alone. */
+export async function* usersWakingBy(sql: Sql, day: Day): AsyncGenerator<[string, Day]> {
+  const due = sql.selectFrom('requests').select(['wakeOn', 'userId']).where('wakeOn', '<=', day);
+  for await (const rows of pagesOf(sql, due, ['wakeOn', 'userId'])) {
+    yield* new Map(rows.toReversed().map(({ userId, wakeOn }) => [userId, wakeOn ?? day]));
+  }
 }

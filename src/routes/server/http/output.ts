@@ -1,0 +1,25 @@
+import compress from '@fastify/compress';
+import { ResponseSerializationError } from 'fastify-type-provider-zod';
+import * as z from 'zod/mini';
+import type { Api } from './api.ts';
+
+/** A smaller answer arrives in one round trip anyway. */
+const COMPRESS_FROM_BYTES = 8000;
+
+export async function shapeOutput(api: Api): Promise<void> {
+  // An answer holds only what its schema names. Compiled at first use, to keep the start short.
+  api.setSerializerCompiler<z.ZodMiniType>(({ schema, method, url }) => {
+    let compiled: z.ZodMiniType | undefined;
+    return (answer) => {
+      const { data, error } = z.safeParse((compiled ??= z.compile(schema)), answer);
+      if (error) throw new ResponseSerializationError(method, url, { cause: error as never });
+      return JSON.stringify(data);
+    };
+  });
+
+  // A compressed size can betray a secret (BREACH). Tokens and codes go only to a POST.
+  api.addHook('onRoute', (route) => {
+    if (route.method !== 'GET') route.compress = false;
+  });
+  await api.register(compress, { globalDecompression: false, threshold: COMPRESS_FROM_BYTES });
+}

@@ -1,0 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
+
+/** A job's work, piece by piece, until the server stops. */
+export async function* inTurns<Item>(
+  items: AsyncIterable<Item>,
+  stopping: AbortSignal,
+): AsyncGenerator<Item> {
+  for await (const item of items) {
+    if (stopping.aborted) return;
+    yield item;
+    // SQLite answers without ever yielding, which would keep calls waiting.
+    await setImmediate();
+  }
+}
