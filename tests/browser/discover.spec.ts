@@ -41,6 +41,7 @@ test('leaks and a pack make one selection, and each company gets only what it ne
   await page.reload();
   await press(front, 'Write to 4 companies');
 
+  await expect(front.getByText('They also ask for: Postal address')).toHaveCount(3);
   await front.getByLabel('Postal address').fill('Ringstraße 5\n10115 Berlin');
   await front.getByLabel('Date of birth').fill('1985-03-14');
   await page.reload();

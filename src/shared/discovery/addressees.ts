@@ -33,7 +33,7 @@ function requires({ identifiers }: Company, kind: string): boolean {
 /** What is asked once for all of them. */
 export function sharedNeeds(companies: Company[]): NeededIdentifier[] {
   return PERSONAL_KINDS.filter((kind) => companies.some((one) => requires(one, kind))).map(
-    (kind) => ({ kind, label: null, required: false }),
+    (kind) => ({ kind, label: null, required: true }),
   );
 }
 

@@ -18,9 +18,11 @@
   } @else if (composer.addressees().length > 0) {
   <app-demand-fields [fields]="form.fields" />
   @if (form.fields.shared.length > 0) {
-  <section class="stack tight">
-    <h2>{{ 'discover.review.shared' | transloco }}</h2>
-    <p class="small">{{ 'discover.review.sharedHint' | transloco }}</p>
+  <section class="stack">
+    <div class="stack tight">
+      <h2>{{ 'discover.review.shared' | transloco }}</h2>
+      <p class="small">{{ 'discover.review.sharedHint' | transloco }}</p>
+    </div>
     @for (line of form.fields.shared; track line) { @let kind = line().value().kind;
     <app-text-field
       [field]="line.value"

@@ -124,7 +124,7 @@ export class BatchComposer {
 
   #askFor(companies: Company[]): void {
     const needs = sharedNeeds(companies);
-    const known = this.#known.startWith(needs.map((need) => ({ ...need, required: true })));
+    const known = this.#known.startWith(needs);
     this.form.fields.shared().value.update((typed) =>
       needs.map((need) => {
         const value = [...typed, ...known].find(({ kind }) => kind === need.kind)?.value ?? '';
