@@ -1,117 +1,131 @@
 <app-page back="/requests/complaints" [heading]="'complaints.title' | transloco" [data]="[query]">
-  @let complaint = query.value(); @let step = nextStep(); @if (complaint && step === 'file') {
-  <a
-    actions
-    class="link"
-    routerLink="../new"
-    [queryParams]="{ request: complaint.requestId, draft: complaint.id }"
-    >{{ 'complaints.edit' | transloco }}</a
-  >
-  } @if (complaint) {
-  <div #top class="card stack tight">
-    <app-company-label
-      [name]="complaint.brand ?? complaint.companyName"
-      [detail]="complaint.authority.name"
-    />
-    <app-complaint-badge [complaint]="complaint" />
-    @if (complaint.caseNumber; as number) {
-    <p>{{ 'complaints.case' | transloco: { number } }}</p>
-    } @if (step === 'acknowledge' && complaint.chaseFrom; as day) {
-    <p class="small">{{ 'complaints.waiting' | transloco: { day: (day | day) } }}</p>
+  @let complaint = query.value(); @let step = nextStep();
+  @if (complaint && step === 'file') {
+    <a
+      actions
+      class="link"
+      routerLink="../new"
+      [queryParams]="{ request: complaint.requestId, draft: complaint.id }"
+      >{{ 'complaints.edit' | transloco }}</a
+    >
+  }
+  @if (complaint) {
+    <div #top class="card stack tight">
+      <app-company-label
+        [name]="complaint.brand ?? complaint.companyName"
+        [detail]="complaint.authority.name"
+      />
+      <app-complaint-badge [complaint]="complaint" />
+      @if (complaint.caseNumber; as number) {
+        <p>{{ 'complaints.case' | transloco: { number } }}</p>
+      }
+      @if (step === 'acknowledge' && complaint.chaseFrom; as day) {
+        <p class="small">{{ 'complaints.waiting' | transloco: { day: (day | day) } }}</p>
+      }
+    </div>
+
+    @if (complaint.outdated) {
+      <app-notice tone="warning">{{ 'complaints.outdated' | transloco }}</app-notice>
+    } @else if (step === 'file') {
+      <app-timing-notices [waitUntil]="complaint.waitUntil" [fileBy]="complaint.fileBy" />
+      @if (complaint.addressMissing) {
+        <app-notice tone="warning">{{ 'errors.address_needed' | transloco }}</app-notice>
+      }
     }
-  </div>
+    <app-separate-files [exhibits]="complaint.exhibits" />
 
-  @if (complaint.outdated) {
-  <app-notice tone="warning">{{ 'complaints.outdated' | transloco }}</app-notice>
-  } @else if (step === 'file') {
-  <app-timing-notices [waitUntil]="complaint.waitUntil" [fileBy]="complaint.fileBy" />
-  @if (complaint.addressMissing) {
-  <app-notice tone="warning">{{ 'errors.address_needed' | transloco }}</app-notice>
-  } }
-  <app-separate-files [exhibits]="complaint.exhibits" />
-
-  @if (outgoing(); as outgoing) {
-  <section class="stack tight">
+    @if (outgoing(); as outgoing) {
+      <section class="stack tight">
+        @if (complaint.chaser) {
+          <h2>{{ 'complaints.chaseText' | transloco }}</h2>
+          <app-why-note>{{ 'complaints.chaseWhy' | transloco }}</app-why-note>
+        } @else {
+          <h2>{{ 'complaints.how.title' | transloco }}</h2>
+          <p>{{ 'complaints.how.' + complaint.authority.channel | transloco }}</p>
+          @for (note of complaint.authority.notes; track note) {
+            <p class="small">{{ 'complaints.notes.' + note | transloco }}</p>
+          }
+        }
+        <app-filing-ways [outgoing]="outgoing" />
+      </section>
+    }
+    @if (step === 'file') {
+      <app-evidence-list [complaint]="complaint" />
+      <app-attachments ownerType="complaint" [ownerId]="complaint.id" />
+    }
+    @if (complaint.steps.length > 0) {
+      <app-complaint-history [complaint]="complaint" />
+    }
+    @if (step) {
+      <section class="stack">
+        <h2>{{ (step === 'file' ? 'complaints.afterFiling' : 'complaints.news') | transloco }}</h2>
+        <app-text-field
+          kind="date"
+          [field]="step === 'file' ? form.fields.filedAt : form.fields.day"
+          [label]="'complaints.date' | transloco"
+        />
+        <app-text-field
+          [field]="form.fields.caseNumber"
+          [label]="'complaints.caseNumber' | transloco"
+        />
+        @if (step === 'chase') {
+          <ion-button fill="outline" (click)="record('acknowledge')">{{
+            'complaints.action.acknowledge' | transloco
+          }}</ion-button>
+        }
+        @if (step !== 'file') {
+          <ion-button fill="outline" (click)="record('resolve')">{{
+            'complaints.action.resolve' | transloco
+          }}</ion-button>
+        }
+      </section>
+    }
     @if (complaint.chaser) {
-    <h2>{{ 'complaints.chaseText' | transloco }}</h2>
-    <app-why-note>{{ 'complaints.chaseWhy' | transloco }}</app-why-note>
-    } @else {
-    <h2>{{ 'complaints.how.title' | transloco }}</h2>
-    <p>{{ 'complaints.how.' + complaint.authority.channel | transloco }}</p>
-    @for (note of complaint.authority.notes; track note) {
-    <p class="small">{{ 'complaints.notes.' + note | transloco }}</p>
-    } }
-    <app-filing-ways [outgoing]="outgoing" />
-  </section>
-  } @if (step === 'file') {
-  <app-evidence-list [complaint]="complaint" />
-  <app-attachments ownerType="complaint" [ownerId]="complaint.id" />
-  } @if (complaint.steps.length > 0) {
-  <app-complaint-history [complaint]="complaint" />
-  } @if (step) {
-  <section class="stack">
-    <h2>{{ (step === 'file' ? 'complaints.afterFiling' : 'complaints.news') | transloco }}</h2>
-    <app-text-field
-      kind="date"
-      [field]="step === 'file' ? form.fields.filedAt : form.fields.day"
-      [label]="'complaints.date' | transloco"
-    />
-    <app-text-field
-      [field]="form.fields.caseNumber"
-      [label]="'complaints.caseNumber' | transloco"
-    />
-    @if (step === 'chase') {
-    <ion-button fill="outline" (click)="record('acknowledge')"
-      >{{ 'complaints.action.acknowledge' | transloco }}</ion-button
-    >
-    } @if (step !== 'file') {
-    <ion-button fill="outline" (click)="record('resolve')"
-      >{{ 'complaints.action.resolve' | transloco }}</ion-button
-    >
+      <app-bilingual-view [letters]="complaint.chaser" />
     }
-  </section>
-  } @if (complaint.chaser) {
-  <app-bilingual-view [letters]="complaint.chaser" />
-  }
 
-  <div class="rows">
-    <a class="row" [routerLink]="['/requests', complaint.requestId]">
-      <span class="grow">{{ 'complaints.openRequest' | transloco }}</span>
-    </a>
+    <div class="rows">
+      <a class="row" [routerLink]="['/requests', complaint.requestId]">
+        <span class="grow">{{ 'complaints.openRequest' | transloco }}</span>
+      </a>
+      @if (complaint.status !== 'draft') {
+        <button type="button" class="row" (click)="savePdf()">
+          {{ 'complaints.send.filedPdf' | transloco }}
+        </button>
+      }
+    </div>
     @if (complaint.status !== 'draft') {
-    <button type="button" class="row" (click)="savePdf()">
-      {{ 'complaints.send.filedPdf' | transloco }}
-    </button>
+      <app-attachments ownerType="complaint" [ownerId]="complaint.id" />
     }
-  </div>
-  @if (complaint.status !== 'draft') {
-  <app-attachments ownerType="complaint" [ownerId]="complaint.id" />
+    <app-bilingual-view [letters]="complaint" />
+    <p class="small">{{ 'common.disclaimer' | transloco }}</p>
+    @if (complaint.status === 'draft') {
+      <ion-button fill="clear" color="danger" (click)="remove()">{{
+        'requests.delete.action' | transloco
+      }}</ion-button>
+    }
   }
-  <app-bilingual-view [letters]="complaint" />
-  <p class="small">{{ 'common.disclaimer' | transloco }}</p>
-  @if (complaint.status === 'draft') {
-  <ion-button fill="clear" color="danger" (click)="remove()"
-    >{{ 'requests.delete.action' | transloco }}</ion-button
-  >
-  } } @if (step || building()) {
-  <div footer class="stack tight">
-    @if (building()) {
-    <app-notice role="status">{{ 'complaints.send.building' | transloco }}</app-notice>
-    }
-    <app-form-error [message]="form.error()" />
-    @let sending = outgoing(); @if (sending && offered(); as channel) {
-    <ion-button [attr.aria-busy]="building()" (click)="handOver(sending, channel)">
-      {{ (channel === 'form' ? 'complaints.send.form' : 'send.way.' + channel) | transloco }}
-    </ion-button>
-    } @if (step) {
-    <ion-button
-      [fill]="offered() ? 'outline' : 'solid'"
-      [attr.aria-busy]="form.busy()"
-      (click)="record(step)"
-    >
-      {{ 'complaints.action.' + step | transloco }}
-    </ion-button>
-    }
-  </div>
+  @if (step || building()) {
+    <div footer class="stack tight">
+      @if (building()) {
+        <app-notice role="status">{{ 'complaints.send.building' | transloco }}</app-notice>
+      }
+      <app-form-error [message]="form.error()" />
+      @let sending = outgoing();
+      @if (sending && offered(); as channel) {
+        <ion-button [attr.aria-busy]="building()" (click)="handOver(sending, channel)">
+          {{ (channel === 'form' ? 'complaints.send.form' : 'send.way.' + channel) | transloco }}
+        </ion-button>
+      }
+      @if (step) {
+        <ion-button
+          [fill]="offered() ? 'outline' : 'solid'"
+          [attr.aria-busy]="form.busy()"
+          (click)="record(step)"
+        >
+          {{ 'complaints.action.' + step | transloco }}
+        </ion-button>
+      }
+    </div>
   }
 </app-page>

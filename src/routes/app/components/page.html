@@ -1,7 +1,7 @@
 <header [class.nested]="back()">
   <div class="column bar">
     @if (back(); as href) {
-    <ion-back-button [defaultHref]="href" text="" [attr.aria-label]="'common.back' | transloco" />
+      <ion-back-button [defaultHref]="href" text="" [attr.aria-label]="'common.back' | transloco" />
     }
     <h1>{{ heading() }}</h1>
     <ng-content select="[actions]" />
@@ -10,30 +10,30 @@
 
 <ion-content>
   @defer (when pullable()) {
-  <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)">
-    <ion-refresher-content />
-  </ion-refresher>
+    <ion-refresher #refresher slot="fixed" (ionRefresh)="refresh(refresher)">
+      <ion-refresher-content />
+    </ion-refresher>
   }
   <div class="column stack loose body">
     <ng-content select="[top]" />
     @if (failure(); as failure) {
-    <app-empty-state
-      [icon]="failureIcon"
-      [heading]="'common.loadFailed' | transloco"
-      [text]="failure.message"
-    >
-      <ion-button fill="outline" (click)="refresh()">{{ 'common.retry' | transloco }}</ion-button>
-    </app-empty-state>
+      <app-empty-state
+        [icon]="failureIcon"
+        [heading]="'common.loadFailed' | transloco"
+        [text]="failure.message"
+      >
+        <ion-button fill="outline" (click)="refresh()">{{ 'common.retry' | transloco }}</ion-button>
+      </app-empty-state>
     } @else if (missing().length > 0) {
-    <div class="stack" role="status">
-      <span class="visually-hidden">{{ 'common.loading' | transloco }}</span>
-      <div class="card skeleton"></div>
-      <div class="card skeleton"></div>
-    </div>
+      <div class="stack" role="status">
+        <span class="visually-hidden">{{ 'common.loading' | transloco }}</span>
+        <div class="card skeleton"></div>
+        <div class="card skeleton"></div>
+      </div>
     } @else if (stale()) {
-    <app-notice tone="neutral" role="status">
-      {{ (outage() === 'offline' ? 'common.offlineCopy' : 'common.staleCopy') | transloco }}
-    </app-notice>
+      <app-notice tone="neutral" role="status">
+        {{ (outage() === 'offline' ? 'common.offlineCopy' : 'common.staleCopy') | transloco }}
+      </app-notice>
     }
     <ng-content />
   </div>

@@ -1,43 +1,46 @@
 <div class="cluster apart">
   <ng-content />
   @if (offersAll() && tickable().length > 1) {
-  <button type="button" class="link" (click)="toggleAll()">
-    {{ (allTicked() ? 'discover.untickAll' : 'discover.tickAll') | transloco }}
-  </button>
+    <button type="button" class="link" (click)="toggleAll()">
+      {{ (allTicked() ? 'discover.untickAll' : 'discover.tickAll') | transloco }}
+    </button>
   }
 </div>
 <div class="rows">
-  @for (row of parts.shown(); track keyOf(row)) { @if (row.companyId) {
-  <label class="row">
-    <app-company-label [name]="row.name" [detail]="row.detail === row.name ? '' : row.detail">
-      @if (row.logins.length > 0) {
-      <span class="small">{{ row.logins.join(', ') }}</span>
-      }
-    </app-company-label>
-    <input #box type="checkbox" [checked]="selection.has(row)" (change)="toggle(row, box)" />
-  </label>
-  } @else { @let open = opened() === row.name;
-  <div>
-    <button
-      type="button"
-      class="row"
-      [attr.aria-expanded]="open"
-      (click)="opened.set(open ? '' : row.name)"
-    >
-      <app-company-label [name]="row.name" [detail]="row.logins.join(', ')">
-        <strong class="small toned" data-tone="info"
-          >{{ 'discover.addAddress' | transloco }}</strong
+  @for (row of parts.shown(); track keyOf(row)) {
+    @if (row.companyId) {
+      <label class="row">
+        <app-company-label [name]="row.name" [detail]="row.detail === row.name ? '' : row.detail">
+          @if (row.logins.length > 0) {
+            <span class="small">{{ row.logins.join(', ') }}</span>
+          }
+        </app-company-label>
+        <input #box type="checkbox" [checked]="selection.has(row)" (change)="toggle(row, box)" />
+      </label>
+    } @else {
+      @let open = opened() === row.name;
+      <div>
+        <button
+          type="button"
+          class="row"
+          [attr.aria-expanded]="open"
+          (click)="opened.set(open ? '' : row.name)"
         >
-      </app-company-label>
-    </button>
-    @if (open) {
-    <app-site-form [site]="row" />
+          <app-company-label [name]="row.name" [detail]="row.logins.join(', ')">
+            <strong class="small toned" data-tone="info">{{
+              'discover.addAddress' | transloco
+            }}</strong>
+          </app-company-label>
+        </button>
+        @if (open) {
+          <app-site-form [site]="row" />
+        }
+      </div>
     }
-  </div>
-  } }
+  }
 </div>
 @if (parts.hasMore()) {
-<button type="button" class="link" (click)="parts.showMore()">
-  {{ 'discover.showMore' | transloco }}
-</button>
+  <button type="button" class="link" (click)="parts.showMore()">
+    {{ 'discover.showMore' | transloco }}
+  </button>
 }

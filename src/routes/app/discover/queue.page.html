@@ -1,58 +1,60 @@
 <app-page back="/requests" [heading]="'discover.queue.title' | transloco" [data]="data()">
   @if (runner.current()) {
-  <div top>
-    <div class="cluster apart">
-      <h2 aria-live="polite">
-        {{ 'discover.queue.progress' | transloco: { number: passed() + 1, total: total() } }}
-      </h2>
-      <button type="button" class="link" (click)="runner.skip()">
-        {{ 'discover.queue.skip' | transloco }}
-      </button>
+    <div top>
+      <div class="cluster apart">
+        <h2 aria-live="polite">
+          {{ 'discover.queue.progress' | transloco: { number: passed() + 1, total: total() } }}
+        </h2>
+        <button type="button" class="link" (click)="runner.skip()">
+          {{ 'discover.queue.skip' | transloco }}
+        </button>
+      </div>
+      <div class="track"><div [style.width.%]="(100 * passed()) / total()"></div></div>
     </div>
-    <div class="track"><div [style.width.%]="(100 * passed()) / total()"></div></div>
-  </div>
-  } @if (runner.request(); as request) {
-  <app-request-heading [request]="request" />
-  @if (runner.outgoing(); as outgoing) {
-  <app-send-options [outgoing]="outgoing" />
   }
-  <app-request-letter [request]="request" />
-  <div class="rows">
-    <a class="row" [routerLink]="['/requests', request.id, 'edit']">
-      <span class="grow">{{ 'requests.edit' | transloco }}</span>
-    </a>
-  </div>
+  @if (runner.request(); as request) {
+    <app-request-heading [request]="request" />
+    @if (runner.outgoing(); as outgoing) {
+      <app-send-options [outgoing]="outgoing" />
+    }
+    <app-request-letter [request]="request" />
+    <div class="rows">
+      <a class="row" [routerLink]="['/requests', request.id, 'edit']">
+        <span class="grow">{{ 'requests.edit' | transloco }}</span>
+      </a>
+    </div>
   } @else if (!runner.current() && list.value()) {
-  <app-empty-state
-    [icon]="doneIcon"
-    [heading]="'discover.queue.sent' | transloco: { count: queue.sent() }"
-    [text]="'discover.queue.watching' | transloco"
-  >
-    @if (queue.skipped().length; as count) {
-    <p class="soft">{{ 'discover.queue.skipped' | transloco: { count } }}</p>
-    <ion-button fill="outline" (click)="queue.returnToSkipped()">
-      {{ 'discover.queue.sendSkipped' | transloco }}
-    </ion-button>
-    }
-    <ion-button (click)="nav.navigateRoot('/requests')">
-      {{ 'discover.queue.done' | transloco }}
-    </ion-button>
-  </app-empty-state>
-  } @if (runner.outgoing(); as outgoing) {
-  <div footer class="stack tight">
-    <app-form-error [message]="runner.error()" />
-    @if (offered(); as channel) {
-    <ion-button (click)="sender.handOver(outgoing, channel)">
-      {{ 'send.way.' + channel | transloco }}
-    </ion-button>
-    }
-    <ion-button
-      [fill]="offered() ? 'outline' : 'solid'"
-      [attr.aria-busy]="runner.busy()"
-      (click)="runner.markAndOpenNext()"
+    <app-empty-state
+      [icon]="doneIcon"
+      [heading]="'discover.queue.sent' | transloco: { count: queue.sent() }"
+      [text]="'discover.queue.watching' | transloco"
     >
-      {{ (queue.waiting().length > 1 ? 'discover.queue.markAndNext' : 'send.mark') | transloco }}
-    </ion-button>
-  </div>
+      @if (queue.skipped().length; as count) {
+        <p class="soft">{{ 'discover.queue.skipped' | transloco: { count } }}</p>
+        <ion-button fill="outline" (click)="queue.returnToSkipped()">
+          {{ 'discover.queue.sendSkipped' | transloco }}
+        </ion-button>
+      }
+      <ion-button (click)="nav.navigateRoot('/requests')">
+        {{ 'discover.queue.done' | transloco }}
+      </ion-button>
+    </app-empty-state>
+  }
+  @if (runner.outgoing(); as outgoing) {
+    <div footer class="stack tight">
+      <app-form-error [message]="runner.error()" />
+      @if (offered(); as channel) {
+        <ion-button (click)="sender.handOver(outgoing, channel)">
+          {{ 'send.way.' + channel | transloco }}
+        </ion-button>
+      }
+      <ion-button
+        [fill]="offered() ? 'outline' : 'solid'"
+        [attr.aria-busy]="runner.busy()"
+        (click)="runner.markAndOpenNext()"
+      >
+        {{ (queue.waiting().length > 1 ? 'discover.queue.markAndNext' : 'send.mark') | transloco }}
+      </ion-button>
+    </div>
   }
 </app-page>

@@ -15,6 +15,6 @@
 </div>
 <ul>
   @for (point of points; track point.key) {
-  <li><ion-icon [icon]="point.icon" aria-hidden="true" />{{ point.key | transloco }}</li>
+    <li><ion-icon [icon]="point.icon" aria-hidden="true" />{{ point.key | transloco }}</li>
   }
 </ul>

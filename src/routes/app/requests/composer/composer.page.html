@@ -3,70 +3,74 @@
   [heading]="(draftId ? 'requests.edit' : 'requests.new') | transloco"
   [data]="[source]"
 >
-  @if (composer.composition(); as composition) { @let recipient = composer.recipient() ??
-  composition.recipient; @let name = composition.brand ?? recipient.name;
-  <div class="card">
-    <app-company-label [name]="name" [detail]="name === recipient.name ? '' : recipient.name">
-      @if (composer.channel(); as channel) {
-      <span class="small">{{ destinationOf(recipient, channel) }}</span>
-      }
-    </app-company-label>
-  </div>
+  @if (composer.composition(); as composition) {
+    @let recipient = composer.recipient() ?? composition.recipient;
+    @let name = composition.brand ?? recipient.name;
+    <div class="card">
+      <app-company-label [name]="name" [detail]="name === recipient.name ? '' : recipient.name">
+        @if (composer.channel(); as channel) {
+          <span class="small">{{ destinationOf(recipient, channel) }}</span>
+        }
+      </app-company-label>
+    </div>
 
-  @if (composition.leak && form.model().type === 'access') {
-  <app-notice>{{ 'composer.leak' | transloco: composition.leak }}</app-notice>
-  } @if (unreachable()) {
-  <app-notice>
-    {{ 'composer.unreachable' | transloco }} @if (recipient.domain; as domain) {
-    <button type="button" class="link" (click)="browser.open('https://' + domain)">
-      {{ domain }}
-    </button>
+    @if (composition.leak && form.model().type === 'access') {
+      <app-notice>{{ 'composer.leak' | transloco: composition.leak }}</app-notice>
     }
-  </app-notice>
-  }
+    @if (unreachable()) {
+      <app-notice>
+        {{ 'composer.unreachable' | transloco }}
+        @if (recipient.domain; as domain) {
+          <button type="button" class="link" (click)="browser.open('https://' + domain)">
+            {{ domain }}
+          </button>
+        }
+      </app-notice>
+    }
 
-  <app-demand-fields [fields]="form.fields" />
-  <app-identifier-fields
-    [field]="form.fields.identifiers"
-    [label]="'composer.identifiers' | transloco"
-    [hint]="'composer.identifiersHint' | transloco"
-  />
-  <app-text-field
-    kind="multiline"
-    [field]="form.fields.note"
-    [label]="'requests.note' | transloco"
-    [hint]="'composer.noteHint' | transloco"
-  />
-
-  <details
-    [open]="unreachable() || composition.bounced.length > 0 || form.fields.contact().invalid()"
-  >
-    <summary>{{ 'composer.otherAddress' | transloco }}</summary>
-    <app-contact-fields
-      [email]="form.fields.contact.email"
-      [formUrl]="form.fields.contact.formUrl"
-      [address]="form.fields.contact.address"
+    <app-demand-fields [fields]="form.fields" />
+    <app-identifier-fields
+      [field]="form.fields.identifiers"
+      [label]="'composer.identifiers' | transloco"
+      [hint]="'composer.identifiersHint' | transloco"
     />
-  </details>
+    <app-text-field
+      kind="multiline"
+      [field]="form.fields.note"
+      [label]="'requests.note' | transloco"
+      [hint]="'composer.noteHint' | transloco"
+    />
 
-  <app-letter-section [language]="form.fields.language"
-    ><app-letter-preview [letter]="composer.letter()" [render]="composer.render"
-  /></app-letter-section>
-  } @if (composer.composition()) {
-  <div footer class="stack tight">
-    <app-form-error [message]="form.error()" />
-    @if (composer.channel(); as channel) {
-    <ion-button [attr.aria-busy]="form.busy()" (click)="save(channel)"
-      >{{ 'send.way.' + channel | transloco }}</ion-button
+    <details
+      [open]="unreachable() || composition.bounced.length > 0 || form.fields.contact().invalid()"
     >
-    }
-    <ion-button
-      [fill]="composer.channel() ? 'outline' : 'solid'"
-      [attr.aria-busy]="form.busy()"
-      (click)="save()"
-    >
-      {{ 'composer.save' | transloco }}
-    </ion-button>
-  </div>
+      <summary>{{ 'composer.otherAddress' | transloco }}</summary>
+      <app-contact-fields
+        [email]="form.fields.contact.email"
+        [formUrl]="form.fields.contact.formUrl"
+        [address]="form.fields.contact.address"
+      />
+    </details>
+
+    <app-letter-section [language]="form.fields.language"
+      ><app-letter-preview [letter]="composer.letter()" [render]="composer.render"
+    /></app-letter-section>
+  }
+  @if (composer.composition()) {
+    <div footer class="stack tight">
+      <app-form-error [message]="form.error()" />
+      @if (composer.channel(); as channel) {
+        <ion-button [attr.aria-busy]="form.busy()" (click)="save(channel)">{{
+          'send.way.' + channel | transloco
+        }}</ion-button>
+      }
+      <ion-button
+        [fill]="composer.channel() ? 'outline' : 'solid'"
+        [attr.aria-busy]="form.busy()"
+        (click)="save()"
+      >
+        {{ 'composer.save' | transloco }}
+      </ion-button>
+    </div>
   }
 </app-page>

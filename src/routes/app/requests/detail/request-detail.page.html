@@ -1,48 +1,67 @@
 <app-page back="/requests" [heading]="'requests.one' | transloco" [data]="[query]">
-  @if (view(); as view) { @let request = view.request; @let step = view.step;
-  <div class="stack">
-    <app-request-heading [request]="request">
-      @if (view.hasClock && request.sentAt && request.dueAt) {
-      <app-deadline-bar [sentAt]="request.sentAt" [dueAt]="request.dueAt" [today]="view.today" />
-      @if (view.difference && request.legalDeadline; as day) {
-      <p class="small">{{ 'requests.legal.' + view.difference | transloco: { day: day | day } }}</p>
-      }
-      <app-why-note>{{ 'requests.legal.why' | transloco }}</app-why-note>
-      }
-    </app-request-heading>
+  @if (view(); as view) {
+    @let request = view.request; @let step = view.step;
+    <div class="stack">
+      <app-request-heading [request]="request">
+        @if (view.hasClock && request.sentAt && request.dueAt) {
+          <app-deadline-bar
+            [sentAt]="request.sentAt"
+            [dueAt]="request.dueAt"
+            [today]="view.today"
+          />
+          @if (view.difference && request.legalDeadline; as day) {
+            <p class="small">
+              {{ 'requests.legal.' + view.difference | transloco: { day: day | day } }}
+            </p>
+          }
+          <app-why-note>{{ 'requests.legal.why' | transloco }}</app-why-note>
+        }
+      </app-request-heading>
 
-    @if (step.kind !== 'none') {
-    <section class="card stack tight">
-      <h2>{{ 'requests.nextStep' | transloco }}</h2>
-      <p class="soft">
-        @switch (step.kind) { @case ('wait') { {{ 'requests.step.wait.text' | transloco: { day:
-        step.until | day } }} } @case ('follow_up') { {{ 'followUp.advice.' + step.followUp |
-        transloco }} {{ 'requests.step.follow_up.text' | transloco }} } @default { {{
-        'requests.step.' + step.kind + '.text' | transloco }} } }
-      </p>
-    </section>
+      @if (step.kind !== 'none') {
+        <section class="card stack tight">
+          <h2>{{ 'requests.nextStep' | transloco }}</h2>
+          <p class="soft">
+            @switch (step.kind) {
+              @case ('wait') {
+                {{ 'requests.step.wait.text' | transloco: { day: step.until | day } }}
+              }
+              @case ('follow_up') {
+                {{ 'followUp.advice.' + step.followUp | transloco }}
+                {{ 'requests.step.follow_up.text' | transloco }}
+              }
+              @default {
+                {{ 'requests.step.' + step.kind + '.text' | transloco }}
+              }
+            }
+          </p>
+        </section>
+      }
+      <app-time-limit-notice [request]="request" />
+      <app-request-actions [request]="request" [step]="step" />
+    </div>
+
+    <app-request-timeline [request]="request" />
+    <app-attachments ownerType="request" [ownerId]="request.id" [companyName]="view.name" />
+    <app-related-claims [requestId]="request.id" />
+    <app-request-letter [request]="request" />
+    @if (request.companySlug) {
+      <div class="rows">
+        <a class="row" routerLink="report"
+          ><span class="grow">{{ 'report.title' | transloco }}</span></a
+        >
+      </div>
     }
-    <app-time-limit-notice [request]="request" />
-    <app-request-actions [request]="request" [step]="step" />
-  </div>
-
-  <app-request-timeline [request]="request" />
-  <app-attachments ownerType="request" [ownerId]="request.id" [companyName]="view.name" />
-  <app-related-claims [requestId]="request.id" />
-  <app-request-letter [request]="request" />
-  @if (request.companySlug) {
-  <div class="rows">
-    <a class="row" routerLink="report"
-      ><span class="grow">{{ 'report.title' | transloco }}</span></a
-    >
-  </div>
-  } @if (step.kind !== 'close') {
-  <app-request-ending [request]="request" />
-  } } @if (view()?.url; as url) {
-  <ion-button footer (click)="nav.navigateForward(url)">
-    {{ 'requests.step.' + view()?.step?.kind + '.action' | transloco }}
-  </ion-button>
-  } @if (view()?.step?.kind === 'close' && request(); as request) {
-  <app-request-ending footer [request]="request" [main]="true" />
+    @if (step.kind !== 'close') {
+      <app-request-ending [request]="request" />
+    }
+  }
+  @if (view()?.url; as url) {
+    <ion-button footer (click)="nav.navigateForward(url)">
+      {{ 'requests.step.' + view()?.step?.kind + '.action' | transloco }}
+    </ion-button>
+  }
+  @if (view()?.step?.kind === 'close' && request(); as request) {
+    <app-request-ending footer [request]="request" [main]="true" />
   }
 </app-page>
