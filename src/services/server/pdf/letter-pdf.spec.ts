@@ -37,6 +37,11 @@ it("gives back every European letter and the user's words", async () => {
   expect(text).toContain(`${note} Next line`);
 });
 
+it('keeps the text of a letter apart from that of earlier ones', async () => {
+  await pdfFor({ note: 'Ĵ ﬂ' });
+  expect(await pdfText(await pdfFor({ note: 'Jam flask' }))).toContain('Jam flask');
+});
+
 it.each([3, 9])('keeps an address of %i lines in the envelope window', async (count) => {
   const address = Array.from({ length: count }, (_, line) => `Address line ${line}`).join('\n');
   const page = await (await open({ recipient: { name: 'Address name', address } })).getPage(1);

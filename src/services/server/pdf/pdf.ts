@@ -1,9 +1,9 @@
+import { create as parseFont } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type { Block } from '../../../shared/contracts/letter.contract.ts';
-import { memoize } from '../../../utils/memoize.ts';
 
 export const MM = 72 / 25.4;
 export const MARGINS = { top: 20 * MM, bottom: 20 * MM, left: 25 * MM, right: 20 * MM };
@@ -12,10 +12,17 @@ const BODY_SIZE = 9.5;
 const INDENT = 5 * MM;
 const GAP = 7;
 
+/** Held weakly, as a font remembers every character that it was ever asked for. */
+const parsedFonts = new Map<string, WeakRef<object>>();
+
 /** DejaVu Sans has every letter of the languages of the EEA. Only the glyphs used are embedded. */
-const fontFile = memoize((name: string) =>
-  readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`)),
-);
+function font(name: string): PDFKit.Mixins.PDFFontSource {
+  const file = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+  // Parsing costs more than drawing a letter. pdfkit takes a parsed font, though its types do not.
+  const parsed = parsedFonts.get(name)?.deref() ?? parseFont(readFileSync(file));
+  parsedFonts.set(name, new WeakRef(parsed));
+  return parsed as never;
+}
 
 /** A tagged A4 document that is being written. */
 export interface Pdf {
@@ -43,8 +50,8 @@ export function createPdf({ title, language }: { title: string; language: string
     displayTitle: true,
     info: { Title: title, Creator: 'Data Rights' },
   });
-  doc.registerFont('regular', fontFile('DejaVuSans'));
-  doc.registerFont('bold', fontFile('DejaVuSans-Bold'));
+  doc.registerFont('regular', font('DejaVuSans'));
+  doc.registerFont('bold', font('DejaVuSans-Bold'));
   const root = doc.struct('Document');
   doc.addStructure(root);
   return { doc, root };
