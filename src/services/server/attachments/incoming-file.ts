@@ -8,8 +8,7 @@ import { Failure } from '../failure.ts';
 import { storeUnavailable } from '../files/store-unavailable.ts';
 import type { Bytes, FileStore } from '../files/store.ts';
 
-/** Each trip to the disk waits for a turn of the event loop, so there are few. */
-const BLOCK_BYTES = 512 * 1024;
+const READ_BYTES = 256 * 1024;
 
 /** An upload that waits on local disk, already sealed for its storage key. */
 export interface IncomingFile extends AsyncDisposable {
@@ -33,18 +32,10 @@ async function openNameless(path: string): Promise<FileHandle> {
 
 /** Not a read stream, which would close the handle when a reader stops early. */
 async function* contentOf(handle: FileHandle, size: number): AsyncGenerator<Buffer> {
-  for (let position = 0; position < size; position += BLOCK_BYTES) {
-    const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(BLOCK_BYTES), { position });
+  for (let position = 0; position < size; position += READ_BYTES) {
+    const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(READ_BYTES), { position });
     yield buffer.subarray(0, bytesRead);
   }
-}
-
-async function* inBlocks(pieces: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
-  const held: Buffer[] = [];
-  for await (const piece of pieces) {
-    if (held.push(piece) * piece.length >= BLOCK_BYTES) yield Buffer.concat(held.splice(0));
-  }
-  yield Buffer.concat(held);
 }
 
 export async function receiveFile(
@@ -62,18 +53,16 @@ export async function receiveFile(
       sizeBytes += bytes.length;
       if (sizeBytes > MAX_FILE_BYTES) throw fileTooLarge();
       hash.update(bytes);
-      // In small pieces, as sealing copies what it is given.
-      for (let at = 0; at < bytes.length; at += BLOCK_BYTES)
-        yield bytes.subarray(at, at + BLOCK_BYTES);
+      yield bytes;
     }
   }
 
   const path = join(settings.DATA_DIR, `upload-${storageKey}`);
   const handle = await openNameless(path).catch(storeUnavailable);
   try {
-    for await (const block of inBlocks(sealer.sealFile(storageKey, measured()))) {
-      await handle.appendFile(block).catch(storeUnavailable);
-      sealedBytes += block.length;
+    for await (const piece of sealer.sealFile(storageKey, measured())) {
+      await handle.appendFile(piece).catch(storeUnavailable);
+      sealedBytes += piece.length;
     }
   } catch (error) {
     await handle.close();

@@ -39,12 +39,14 @@ async function strip(original: Buffer): Promise<Buffer[]> {
 /** The same picture with no place, camera, time or thumbnail. Only its orientation is kept. */
 export function withoutMetadata(core: Core, user: User, file: IncomingFile): Promise<IncomingFile> {
   return fewAtATime(async () => {
-    const original = Buffer.allocUnsafe(file.sizeBytes);
+    const memory = new ArrayBuffer(file.sizeBytes);
+    const original = Buffer.from(memory);
     let filled = 0;
     for await (const piece of file.read()) filled += piece.copy(original, filled);
     const parts = await strip(original).catch((error: unknown) => {
       throw error instanceof Failure ? error : invalidField('file', 'picture_unreadable');
     });
-    return receiveFile(core, user, parts);
+    // Frees the memory now. The collector would let several files pile up first.
+    return receiveFile(core, user, parts).finally(() => memory.transfer(0));
   });
 }

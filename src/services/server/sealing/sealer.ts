@@ -11,15 +11,22 @@ async function* pieces(
   size: number,
   name: string,
 ): AsyncGenerator<[string, Buffer]> {
-  let rest = Buffer.alloc(0);
-  let index = 0;
+  // One buffer for all pieces, as garbage is what a large file costs. Use each before the next.
+  const piece = Buffer.allocUnsafe(size);
+  let [index, filled] = [0, 0];
   for await (const bytes of source) {
-    rest = Buffer.concat([rest, bytes]);
-    for (; rest.length > size; rest = rest.subarray(size)) {
-      yield [`file/${name}/${index++}`, rest.subarray(0, size)];
+    for (let at = 0; at < bytes.length;) {
+      if (filled === size) {
+        yield [`file/${name}/${index++}`, piece];
+        filled = 0;
+      }
+      const part = bytes.subarray(at, at + size - filled);
+      piece.set(part, filled);
+      at += part.length;
+      filled += part.length;
     }
   }
-  yield [`file/${name}/${index}/last`, rest];
+  yield [`file/${name}/${index}/last`, piece.subarray(0, filled)];
 }
 
 /** Seals and opens the rows and files of one user. */
