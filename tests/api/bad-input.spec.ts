@@ -1,28 +1,14 @@
-import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { casesFor, send } from '../support/bad-calls.ts';
+import { addClaim } from '../support/claims.ts';
 import { ok } from '../support/client.ts';
+import { draftComplaint, filedComplaint } from '../support/complaints.ts';
 import { useEveryFeature } from '../support/every-feature.ts';
 import { POSTGRES } from '../support/installation.ts';
 import { startLeakStandIn } from '../support/leaks.ts';
-import { example, operationsOf } from '../support/operations.ts';
-import { BAD_VALUES, inputFor, withOneBadValue } from '../support/schema-inputs.ts';
+import { operationsOf } from '../support/operations.ts';
+import { customCompany, draftRequest, recordReply, sentRequest } from '../support/requests.ts';
 import { startServer } from '../support/server.ts';
-
-/** Stands for the id of a record of the operation's resource, which differs between the servers. */
-const ID = 'the-real-id';
-const JSON_TYPE = 'application/json';
-const BROKEN_BODIES = [
-  ...['{"a":', '\0', '{"__proto__":{"a":1}}', '{"a\\u0000":"\\ud800"}', '1e999'],
-  ...[`${'['.repeat(100_000)}${']'.repeat(100_000)}`, `"${'x'.repeat(300_000)}"`],
-  Buffer.from([0xff, 0xfe, 0x7b, 0x00]),
-].map((raw) => ({ raw, type: JSON_TYPE }));
-const OTHER_TYPES = [
-  'text/plain',
-  'text/csv',
-  'multipart/form-data',
-  'multipart/form-data; boundary=a',
-  ';',
-];
 
 const standIn = await startLeakStandIn({ provider: 'hibp', range: true });
 const SQLITE = { DATABASE_URL: '', MASTER_KEY: '' };
@@ -33,83 +19,40 @@ const servers = await Promise.all(
 );
 afterAll(() => Promise.all([standIn.close(), ...servers.map((server) => server.stop())]));
 
-async function* casesFor({ method, pathIds, query, body }) {
-  const usual = { id: ID, query: example(query, ID), json: body && example(body, ID) };
-  if (pathIds) for (const id of BAD_VALUES.filter((value) => value?.length)) yield { ...usual, id };
-  for (const bad of withOneBadValue(query, usual.query, ID)) {
-    if (bad?.constructor === Object && Object.keys(query.properties).length)
-      yield { ...usual, query: bad };
-  }
-  if (body) {
-    for (const json of withOneBadValue(body, usual.json, ID)) yield { ...usual, json };
-    for (const json of await fc.sample(inputFor(body, ID), 30)) yield { ...usual, json };
-  }
-  if (method !== 'GET') {
-    for (const broken of BROKEN_BODIES) yield { ...usual, ...broken };
-    for (const type of OTHER_TYPES) yield { ...usual, type, raw: '--a\r\n\0,"\n' };
-  }
-  const odd = '__proto__, \xff*;q=';
-  yield {
-    ...usual,
-    headers: { 'accept-language': odd, 'idempotency-key': odd, 'user-agent': odd },
-  };
-}
+const draft = ({ user, company }) => draftRequest(user, { companyId: company.id });
+const sent = ({ user, company }) =>
+  sentRequest(user, { companyId: company.id, sentAt: '2019-12-20' });
+const refused = async (world) => recordReply(world.user, await sent(world), 'refused');
+const complaintBy = (make) => async (world) =>
+  make(world.server, world.user, { requestId: (await refused(world)).id });
 
-/** A lone surrogate goes out as the bytes that a careless client would send. */
-const encode = (value) =>
-  encodeURIComponent(String(value).slice(0, 5000).toWellFormed()).replaceAll(
-    '%EF%BF%BD',
-    '%ED%A0%80',
-  );
+/** The record whose id an operation gets, in a state that lets the input reach the use case. */
+const RECORDS = [
+  [/ \/requests\/\{id\}(\/send)?$/, draft],
+  [/\/follow-ups|^POST \/complaints$/, refused],
+  [/ \/requests\/\{id\}/, sent],
+  [/ \/complaints\/\{id\}(\/file)?$/, complaintBy(draftComplaint)],
+  [/ \/complaints\/\{id\}/, complaintBy(filedComplaint)],
+  [/^PUT \/companies/, ({ user }) => customCompany(user)],
+  [/ \/requests|\/companies/, ({ company }) => company],
+  [/\/participations(\/export)?$|\/claims\//, ({ server }) => addClaim(server)],
+  [
+    /\{id\}/,
+    async ({ client, resource, request }) =>
+      (await ok(client.get(`${resource}?ownerType=request&ownerId=${request.id}`)))[0],
+  ],
+  [/./, ({ request }) => request],
+];
 
-async function send({ server, token, id }, { method, path, isForm }, call) {
-  const fields = Object.entries(call.query).map(([name, value]) => `${name}=${encode(value)}`);
-  const address = `${path.replace(/\{\w+\}/g, encode(call.id))}?${fields.join('&')}`;
-  let [body, type] = [
-    call.raw ?? JSON.stringify(call.json)?.replaceAll(ID, id),
-    call.type ?? JSON_TYPE,
-  ];
-  if (isForm && !call.raw) {
-    [body, type] = [new FormData(), undefined];
-    for (const [name, value] of Object.entries(call.json ?? {}))
-      body.set(name, value === ID ? id : value);
-  }
-  const response = await fetch(`${server.url}/api${address.replaceAll(ID, id)}`, {
-    method,
-    body,
-    headers: {
-      authorization: `Bearer ${token}`,
-      ...(body && type && { 'content-type': type }),
-      ...call.headers,
-    },
-  });
-  const text = await response.text();
-  const { code, fields: problems = {} } = response.ok ? {} : JSON.parse(text);
-  return { status: response.status, code, fields: Object.keys(problems) };
-}
-
-/** Who calls, and a record of theirs for the operation, so that input reaches the use case. */
-async function callerOf(server, world, { path, access, pathIds }) {
-  const { user, company, request, complaint, claim } = world;
-  const client = access === 'admin' ? server.admin : user;
+async function callerOf(server, world, { name, path, access }) {
+  const client = access === 'admin' ? server.admin : world.user;
   const resource = /^(\/admin)?\/[^/]+/.exec(path)[0];
-  const inFields = {
-    '/requests': company,
-    '/participations': claim,
-    '/admin/participations': claim,
-  };
-  const inPath = { '/requests': request, '/complaints': complaint, '/admin/claims': claim };
-  const drafts = /\/(send|requests\/\{id\})$/.test(path) && (await ok(user.get('/requests')));
-  const listed =
-    pathIds && (await client.get(`${resource}?ownerType=request&ownerId=${request.id}`)).body;
-  const record = pathIds
-    ? (drafts?.find?.(({ status }) => status === 'draft') ??
-      inPath[resource] ??
-      (/companies/.test(path) ? company : listed[0]))
-    : (inFields[resource] ?? request);
+  const [, find] = RECORDS.find(([pattern]) => pattern.test(name));
+  const record = await find({ ...world, server, client, resource });
   return { server, token: client.token, id: record?.id ?? 'unknown' };
 }
 
+const RECORDS_PER_OPERATION = 10;
 const endsThings = ({ method, path }) => method === 'DELETE' || /logout|close|withdraw/.test(path);
 const operations = (await operationsOf(servers[0])).sort((a, b) => endsThings(a) - endsThings(b));
 let worlds;
@@ -121,12 +64,15 @@ test.for(operations)(
     const isSignedIn = worlds && (await worlds[0].user.get('/users/me')).status === 200;
     if (!isSignedIn)
       worlds = await Promise.all(servers.map((server) => useEveryFeature(server, standIn)));
-    const callers = await Promise.all(
-      servers.map((server, index) => callerOf(server, worlds[index], operation)),
-    );
+    const newCallers = () =>
+      Promise.all(servers.map((server, index) => callerOf(server, worlds[index], operation)));
+    let callers = await newCallers();
+    let renewals = 0;
     const faults = [];
     for await (const call of casesFor(operation)) {
       const answers = await Promise.all(callers.map((caller) => send(caller, operation, call)));
+      const isUsedUp = operation.pathIds && answers[0].status === 409;
+      if (isUsedUp && renewals++ < RECORDS_PER_OPERATION) callers = await newCallers();
       const differs = new Set(answers.map((answer) => JSON.stringify(answer))).size > 1;
       const isBad = ({ status, code }) => status >= 500 || (status >= 400 && !code);
       if (differs || answers.some(isBad))
