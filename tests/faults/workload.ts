@@ -68,8 +68,15 @@ export class Workload {
       }
       if (status !== 0 && status !== 503) throw new Error(`${status} ${JSON.stringify(body)}`);
       this.failures.push({ status, code: body.code, waitedMs: performance.now() - start });
-      await setTimeout(200);
+      await this.#untilReachable();
     }
+  }
+
+  /** Thousands of uploads tried on a closed port would fill this process's memory. */
+  async #untilReachable() {
+    const connects = () => fetch(this.#url, { method: 'HEAD' }).then(Boolean, () => false);
+    do await setTimeout(200);
+    while (!this.#isOver && !(await connects()));
   }
 
   async #live({ fileSizes, reply, deletesFile }) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 const ROWS_PER_STATEMENT = 2000;
 
@@ -19,6 +20,7 @@ export async function addUsers({ ctx: { vault, db } }, count) {
         userRow,
       );
       await trx.insertInto('users').values(rows).execute();
+      await setImmediate();
       ids.push(...rows.map(({ id }) => id));
     }
   });

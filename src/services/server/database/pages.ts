@@ -1,4 +1,5 @@
 import { sql, type Expression } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 import type { Sql } from './database.ts';
 
 const PAGE_SIZE = 500;
@@ -22,6 +23,8 @@ export async function* pagesOf<Row extends Record<string, unknown>>(
     const last = rows.at(-1);
     if (last) yield rows;
     if (!last || key.length === 0) return;
+    // SQLite never yields by itself, and its statements are freed only between turns of the loop.
+    await setImmediate();
     rest = sql`where (${columns}) > (${sql.join(key.map((column) => last[column]))})`;
   }
 }
