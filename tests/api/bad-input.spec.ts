@@ -44,9 +44,11 @@ const RECORDS = [
   [/./, ({ request }) => request],
 ];
 
+const resourceOf = ({ path }) => /^(\/admin)?\/[^/]+/.exec(path)[0];
+
 async function callerOf(server, world, { name, path, access }) {
   const client = access === 'admin' ? server.admin : world.user;
-  const resource = /^(\/admin)?\/[^/]+/.exec(path)[0];
+  const resource = resourceOf({ path });
   const [, find] = RECORDS.find(([pattern]) => pattern.test(name));
   const record = await find({ ...world, server, client, resource });
   return { server, token: client.token, id: record?.id ?? 'unknown' };
@@ -54,16 +56,22 @@ async function callerOf(server, world, { name, path, access }) {
 
 const RECORDS_PER_OPERATION = 10;
 const endsThings = ({ method, path }) => method === 'DELETE' || /logout|close|withdraw/.test(path);
-const operations = (await operationsOf(servers[0])).sort((a, b) => endsThings(a) - endsThings(b));
-let worlds;
+const operations = Object.values(
+  Object.groupBy(await operationsOf(servers[0]), resourceOf),
+).flatMap((group) => group.sort((a, b) => endsThings(a) - endsThings(b)));
+let worlds, lastResource;
 
 test.for(operations)(
   '$name never fails, and answers alike on each database',
   { timeout: 300_000 },
   async (operation) => {
-    const isSignedIn = worlds && (await worlds[0].user.get('/users/me')).status === 200;
-    if (!isSignedIn)
+    const isUsable =
+      lastResource === resourceOf(operation) &&
+      (await worlds[0].user.get('/users/me')).status === 200;
+    if (!isUsable) {
       worlds = await Promise.all(servers.map((server) => useEveryFeature(server, standIn)));
+      lastResource = resourceOf(operation);
+    }
     const newCallers = () =>
       Promise.all(servers.map((server, index) => callerOf(server, worlds[index], operation)));
     let callers = await newCallers();

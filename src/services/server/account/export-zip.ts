@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { ZipFile } from 'yazl';
 import type { Letter } from '../../../shared/contracts/letter.contract.ts';
 import type { RequestDetail } from '../../../shared/contracts/requests.contract.ts';
@@ -12,6 +13,8 @@ type Entry = [path: string, open: () => Readable];
 
 function pdfOf(letter: Letter): () => Readable {
   async function* bytes(): AsyncGenerator<Buffer> {
+    // Drawing never waits, so hundreds of letters in a row would keep every other call waiting.
+    await setImmediate();
     yield await letterPdf(letter);
   }
   return () => Readable.from(bytes());
