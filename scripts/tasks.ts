@@ -9,7 +9,8 @@ async function dev(): Promise<void> {
   const env = { PUBLIC_URL: `http://localhost:${DEV_PORT}` };
   await Promise.all([
     run('node', ['--watch', 'src/server.ts'], { env }),
-    run('ng', ['serve', '--port', DEV_PORT]),
+    // `ng serve` obeys PORT, which is the API's.
+    run('ng', ['serve'], { env: { PORT: DEV_PORT, API_PORT: process.env['PORT'] ?? '3000' } }),
   ]);
 }
 

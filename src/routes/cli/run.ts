@@ -35,7 +35,7 @@ function explain(error: unknown): unknown {
   if (error instanceof Failure) {
     const { values, fields = {} } = error.extras;
     const lines = Object.entries(fields).map(
-      ([name, problem]) => `- ${name}: ${describeProblem(DEFAULT_LANGUAGE, problem)}`,
+      ([name, problem]) => `- ${name && `${name}: `}${describeProblem(DEFAULT_LANGUAGE, problem)}`,
     );
     return [describeProblem(DEFAULT_LANGUAGE, { code: error.code, values }), ...lines].join('\n');
   }
