@@ -1,6 +1,8 @@
 import { Component, computed, input, signal } from '@angular/core';
 import { FormField } from '@angular/forms/signals';
 import { TranslocoPipe } from '@jsverse/transloco';
+import { daySchema } from '../../../shared/contracts/fields.ts';
+import { DayPipe } from './day.pipe.ts';
 import { FieldNotes } from './field-notes.ts';
 import { Field } from './field.ts';
 
@@ -10,11 +12,14 @@ const KEYPADS: Partial<Record<Kind, string>> = { email: 'email', url: 'url', dig
 
 @Component({
   selector: 'app-text-field',
-  imports: [FieldNotes, FormField, TranslocoPipe],
+  imports: [DayPipe, FieldNotes, FormField, TranslocoPipe],
   host: { class: 'stack tight' },
   template: `
     <div class="cluster apart">
       <label class="field-label" [for]="id">{{ label() }}</label>
+      @if (day(); as day) {
+        <span class="small">{{ day | day }}</span>
+      }
       @if (kind() === 'password') {
         <button type="button" class="link" (click)="revealed.set(!revealed())">
           {{ (revealed() ? 'common.hide' : 'common.show') | transloco }}
@@ -55,6 +60,10 @@ export class TextField extends Field<string> {
 
   protected readonly keypads = KEYPADS;
   protected readonly revealed = signal(false);
+  // Spelled out, as the browser may put day and month in another order than the user would.
+  protected readonly day = computed(
+    () => this.kind() === 'date' && daySchema.safeParse(this.field()().value()).data,
+  );
   // An address is typed as text: `type="email"` would rewrite a domain with accents.
   protected readonly type = computed(() => {
     const kind = this.kind();
