@@ -45,6 +45,12 @@ describe('what a complaint alleges', () => {
       '2027-05-01',
       ['incomplete'],
     ],
+    [
+      'a refusal, recorded before the part of an answer that came earlier',
+      [reply('refused', '2027-04-01'), reply('partial', '2027-03-15')],
+      '2027-05-01',
+      ['refusal'],
+    ],
     ['a passed checklist', [reply('partial', '2027-04-01'), checklist()], '2027-05-01', []],
   ])('%s', (_name, events, today, grounds) => {
     expect(allegationsOf(events, DEADLINE, today).grounds).toEqual(grounds);
@@ -57,6 +63,19 @@ describe('what a complaint alleges', () => {
       reply('partial', '2027-04-05'),
     ];
     expect(allegationsOf(events, DEADLINE, '2027-05-01').missing).toEqual([]);
+  });
+
+  it.each([
+    ['no_data', [reply('no_data', '2027-04-01'), checklist('copy')]],
+    ['portal', [reply('use_form', '2027-03-12'), reply('acknowledged', '2027-03-13')]],
+    [null, [reply('use_form', '2027-03-12'), reply('refused', '2027-03-20')]],
+  ])('names the defence %s', (objection, events) => {
+    expect(allegationsOf(events, DEADLINE, '2027-05-01').objection).toBe(objection);
+  });
+
+  it('does not date a refusal back to an earlier answer', () => {
+    const events = [reply('answered', '2027-03-20'), reply('refused', '2027-05-01')];
+    expect(allegationsOf(events, DEADLINE, '2027-06-01').knownAt).toBe('2027-05-01');
   });
 
   it('never goes beyond the timeline', async () => {

@@ -7,8 +7,18 @@ import type { ReplyKind } from './request-moves.ts';
 type Reply = Extract<RequestEvent, { type: 'reply' }>;
 type Ground = 'silence' | 'late_extension' | 'late_answer' | 'refusal' | 'incomplete';
 
+const REFUSALS: ReplyKind[] = ['refused', 'fee_requested'];
+const SHORTFALLS: ReplyKind[] = [...REFUSALS, 'partial'];
+
 /** The replies that deal with the request's substance. */
-const ANSWERS: ReplyKind[] = ['answered', 'partial', 'refused', 'fee_requested', 'no_data'];
+const ANSWERS: ReplyKind[] = [...SHORTFALLS, 'answered', 'no_data'];
+
+/** Replies that are a defence in themselves. */
+const OBJECTIONS: Partial<Record<ReplyKind, Reply['reason']>> = {
+  fee_requested: 'fee',
+  use_form: 'portal',
+  no_data: 'no_data',
+};
 
 /** How long before a national time limit the user is warned. */
 const WARNING_DAYS = 30;
@@ -25,40 +35,39 @@ export interface Allegations {
   waitUntil: Day | null;
 }
 
-function objectionIn(reply: Reply | undefined): Reply['reason'] {
-  if (reply?.kind === 'fee_requested') return 'fee';
-  return reply?.kind === 'use_form' ? 'portal' : (reply?.reason ?? null);
-}
-
 /** What a complaint of this day may allege. `events` are those since the request was sent. */
 export function allegationsOf(
   events: readonly RequestEvent[],
   legalDeadline: Day,
   today: Day,
 ): Allegations {
-  const replies = events.filter((event) => event.type === 'reply');
+  // Users do not always record replies in the order in which they came.
+  const replies = events
+    .filter((event) => event.type === 'reply')
+    .sort((a, b) => a.day.localeCompare(b.day));
   const answers = replies.filter(({ kind }) => ANSWERS.includes(kind));
-  const [answeredAt] = answers.map(({ day }) => day).sort();
   const answer = answers.at(-1);
   const sinceAnswer = answer ? events.slice(events.indexOf(answer)) : [];
   const missing = sinceAnswer.findLast((event) => event.type === 'checklist')?.missing;
-  const late = isLegallyLate({ legalDeadline }, answeredAt ?? today);
+  const late = isLegallyLate({ legalDeadline }, answers[0]?.day ?? today);
   const extensions = replies.filter(({ kind }) => kind === 'extension');
 
   const holds: Record<Ground, boolean> = {
     silence: late && !answer,
     late_answer: late && answer !== undefined,
     late_extension: late && extensions.length > 0 && extensions.every((reply) => reply.late),
-    refusal: answer?.kind === 'refused' || answer?.kind === 'fee_requested',
+    refusal: answer !== undefined && REFUSALS.includes(answer.kind),
     incomplete: missing ? missing.length > 0 : answer?.kind === 'partial',
   };
   const grounds = (Object.keys(holds) as Ground[]).filter((ground) => holds[ground]);
   const firstLateDay = addDays(legalDeadline, 1);
+  const firstFaulty = answers.find(({ kind }) => holds.incomplete || SHORTFALLS.includes(kind));
+  const defence = answer ?? replies.findLast(({ kind }) => kind in OBJECTIONS);
   return {
     grounds,
-    objection: objectionIn(answer ?? replies.at(-1)),
+    objection: defence ? (OBJECTIONS[defence.kind] ?? defence.reason) : null,
     missing: missing ?? [],
-    knownAt: grounds.length === 0 ? null : late || !answeredAt ? firstLateDay : answeredAt,
+    knownAt: grounds.length === 0 ? null : late || !firstFaulty ? firstLateDay : firstFaulty.day,
     waitUntil: late || answer ? null : firstLateDay,
   };
 }
