@@ -90,6 +90,11 @@ const PAIRS = TABLE.trim()
     return Object.keys(STATUSES).map((status, column) => [status, action, cells[column]]);
   });
 
+it('has no checklist for an escalated request that was never answered', async () => {
+  const request = await ok(escalate(await STATUSES.overdue()));
+  expect((await act(request, 'checklist')).status).toBe(409);
+});
+
 describe('every pair of status and action', () => {
   it.each(PAIRS)('%s, %s: %s', async (status, action, expected) => {
     const before = await STATUSES[status]();

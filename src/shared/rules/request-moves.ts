@@ -41,6 +41,7 @@ export type RequestAction =
 export interface Standing {
   status: RequestStatus;
   extended: boolean;
+  repliedAt: string | null;
   lastReply: object | null;
   identityAskedAt: string | null;
   followedUpAt: string | null;
@@ -83,6 +84,7 @@ const MOVES: Record<RequestStatus, Moves> = {
 function isBarred(request: Standing, action: RequestAction): boolean {
   if (action === 'extension' && request.extended) return true;
   if (action === 'bounced') return request.lastReply !== null;
+  if (action === 'checklist') return request.repliedAt === null;
   if (action === 'identity') return request.identityAskedAt === null;
   // An answer is final, unless the user has written back since.
   const isReply = REPLY_KINDS.some((kind) => kind === action);
