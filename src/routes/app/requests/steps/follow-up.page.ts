@@ -3,6 +3,7 @@ import { TranslocoPipe } from '@jsverse/transloco';
 import { Form } from '../../../../services/app/form.ts';
 import { letterTextsIn } from '../../../../services/app/letters/letter-texts.ts';
 import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
+import { sendingDay } from '../../../../services/app/requests/sending-day.ts';
 import type { Letter } from '../../../../shared/contracts/letter.contract.ts';
 import { followUpSchema } from '../../../../shared/contracts/request-steps.contract.ts';
 import { followUpLetter } from '../../../../shared/letters/follow-up-letter.ts';
@@ -56,7 +57,7 @@ export class FollowUpPage extends RequestScreen {
 
   protected readonly form = new Form({
     keepAs: `follow-up:${this.id}`,
-    initial: { kind: '', note: '', language: '', sentAt: this.#today, channel: '' },
+    initial: { kind: '', note: '', language: '', ...sendingDay(this.#today), channel: '' },
     schema: followUpSchema,
   });
   protected readonly kinds = translatedOptions(this.#fitting, 'followUp.kind');
@@ -88,7 +89,14 @@ export class FollowUpPage extends RequestScreen {
     this.onceLoaded(({ language, channel }) => {
       const kind =
         this.#fitting().find((fitting) => fitting === wanted) ?? this.#fitting()[0] ?? '';
-      this.form.prefill({ kind, note: '', language, sentAt: this.#today, channel: channel ?? '' });
+      this.form.prefill({
+        kind,
+        note: '',
+        language,
+        ...sendingDay(this.#today),
+        channel: channel ?? '',
+      });
+      this.form.model.update((kept) => ({ ...kept, ...sendingDay(this.#today, kept) }));
       if (!this.chosen()) this.form.fields.kind().value.set(kind);
     });
   }

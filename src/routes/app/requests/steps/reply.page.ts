@@ -16,6 +16,7 @@ import { RequestScreen } from '../request-screen.ts';
 
 const takesReason = (kind: string): boolean => kind === 'refused' || kind === 'partial';
 
+/** The date stands beside Save: left at today unseen, it could make a timely answer look late. */
 @Component({
   selector: 'app-reply-page',
   imports: [
@@ -43,13 +44,6 @@ const takesReason = (kind: string): boolean => kind === 'refused' || kind === 'p
             [options]="reasons()"
           />
         }
-        @if (form.model().kind !== 'extension') {
-          <app-text-field
-            kind="date"
-            [field]="form.fields.repliedAt"
-            [label]="'reply.date' | transloco"
-          />
-        }
         <app-text-field
           kind="multiline"
           [field]="form.fields.note"
@@ -65,6 +59,12 @@ const takesReason = (kind: string): boolean => kind === 'refused' || kind === 'p
               [field]="form.fields.inTime"
               [label]="'reply.inTime' | transloco: { day: deadline | day }"
               [options]="yesOrNo()"
+            />
+          } @else {
+            <app-text-field
+              kind="date"
+              [field]="form.fields.repliedAt"
+              [label]="'reply.date' | transloco"
             />
           }
           <app-form-error [message]="form.error()" />

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { Form } from '../../../../services/app/form.ts';
 import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
+import { sendingDay } from '../../../../services/app/requests/sending-day.ts';
 import { sendingSchema } from '../../../../shared/contracts/request-steps.contract.ts';
 import { Notice } from '../../components/notice.ts';
 import { Page } from '../../components/page.ts';
@@ -41,7 +42,7 @@ export class SendPage extends RequestScreen {
   });
   protected readonly form = new Form({
     keepAs: `send:${this.id}`,
-    initial: { sentAt: '', channel: '', receivedAt: '' },
+    initial: { ...sendingDay(this.account.today()), channel: '', receivedAt: '' },
     schema: sendingSchema,
     toBody: ({ sentAt, channel, receivedAt }) => ({
       sentAt,
@@ -53,11 +54,13 @@ export class SendPage extends RequestScreen {
   constructor() {
     super();
     this.onceLoaded(() => {
+      const today = this.account.today();
       this.form.prefill({
-        sentAt: this.account.today(),
+        ...sendingDay(today),
         channel: this.outgoing()?.channels[0] ?? '',
         receivedAt: '',
       });
+      this.form.model.update((kept) => ({ ...kept, ...sendingDay(today, kept) }));
     });
   }
 
