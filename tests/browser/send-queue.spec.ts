@@ -105,6 +105,14 @@ test.describe('a queue of three', () => {
     expect(await sentBy(user)).toEqual(['Deezer']);
   });
 
+  test('editing a letter leads back to the queue', async ({ front }) => {
+    await front.getByRole('link', { name: 'Edit draft' }).tap();
+    await front.getByLabel('Note (optional)').fill('Please hurry');
+    await press(front, 'Save draft');
+    await expect(front.getByText('Letter 1 of 3')).toBeVisible();
+    await expect(front.locator('app-letter-view')).toContainText('Please hurry');
+  });
+
   test('a draft that was deleted elsewhere drops out', async ({ page, user, front }) => {
     const { id } = (await requestsOf(user)).find(({ brand }) => brand === 'Deezer');
     await user.delete(`/requests/${id}`);

@@ -131,6 +131,10 @@ export const requestSchema = z.extend(requestItemSchema, {
   note: text,
   language: z.string(),
   recipient: recipientSchema,
+  /** The addresses that the user gave in place of the company's own. */
+  contact: z.nullish(
+    z.partial(z.object({ email: z.string(), formUrl: z.string(), address: z.string() })),
+  ),
   /** As in the letter that was sent; for a draft, as in the profile. */
   sender: senderSchema,
   /** The day of sending; for a draft, today. */

@@ -78,10 +78,9 @@ export class ComplaintPage {
     const complaint = this.query.value();
     return complaint && this.#sender.outgoing(complaint);
   });
-  /** The authority's main way, until the user has taken a way. */
   protected readonly offered = computed(() => {
     const outgoing = this.outgoing();
-    return outgoing && !this.#letters.lastHandOver(outgoing) ? outgoing.channels[0] : undefined;
+    return outgoing && this.#letters.offeredWay(outgoing);
   });
   protected readonly nextStep = computed((): ComplaintStepKind | undefined => {
     const { status, outdated, chaser } = this.query.value() ?? {};

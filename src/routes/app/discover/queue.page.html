@@ -19,7 +19,11 @@
     }
     <app-request-letter [request]="request" />
     <div class="rows">
-      <a class="row" [routerLink]="['/requests', request.id, 'edit']">
+      <a
+        class="row"
+        [routerLink]="['/requests', request.id, 'edit']"
+        [queryParams]="{ from: 'queue' }"
+      >
         <span class="grow">{{ 'requests.edit' | transloco }}</span>
       </a>
     </div>
@@ -43,13 +47,14 @@
   @if (runner.outgoing(); as outgoing) {
     <div footer class="stack tight">
       <app-form-error [message]="runner.error()" />
-      @if (offered(); as channel) {
+      @let channel = sender.offeredWay(outgoing);
+      @if (channel) {
         <ion-button (click)="sender.handOver(outgoing, channel)">
           {{ 'send.way.' + channel | transloco }}
         </ion-button>
       }
       <ion-button
-        [fill]="offered() ? 'outline' : 'solid'"
+        [fill]="channel ? 'outline' : 'solid'"
         [attr.aria-busy]="runner.busy()"
         (click)="runner.markAndOpenNext()"
       >

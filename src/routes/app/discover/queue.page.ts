@@ -53,9 +53,4 @@ export class QueuePage {
   protected readonly data = computed(() => [this.runner.current() ?? this.list]);
   protected readonly passed = computed(() => this.queue.sent() + this.queue.skipped().length);
   protected readonly total = computed(() => this.passed() + this.queue.waiting().length);
-  /** The best way to send, until one has been taken. */
-  protected readonly offered = computed(() => {
-    const outgoing = this.runner.outgoing();
-    return outgoing && !this.sender.lastHandOver(outgoing) ? outgoing.channels[0] : undefined;
-  });
 }

@@ -14,7 +14,7 @@ import { Language } from '../language.ts';
 
 /** A letter that is ready to leave. */
 export interface Outgoing {
-  /** Tells this letter from every other. */
+  /** Tells this letter from every other, and from itself before a change. */
   key: string;
   letter: Letter;
   recipient: Pick<Recipient, 'email' | 'formUrl' | 'address'>;
@@ -47,6 +47,11 @@ export class LetterSender {
   lastHandOver({ key }: Outgoing): HandOver | undefined {
     const last = this.#last();
     return last?.key === key ? last : undefined;
+  }
+
+  /** The best way to send, until one has been taken. */
+  offeredWay(outgoing: Outgoing): Channel | undefined {
+    return this.lastHandOver(outgoing) ? undefined : outgoing.channels[0];
   }
 
   async handOver(outgoing: Outgoing, channel: Channel): Promise<void> {

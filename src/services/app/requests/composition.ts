@@ -59,9 +59,10 @@ export function compositionForCompany(
 
 export function compositionForDraft(draft: RequestDetail): Composition {
   const identifiers = draft.identifiers.map(freeIdentifier);
+  const contact = { ...EMPTY_MODEL.contact, ...draft.contact };
   return {
     ...draft,
-    model: { ...EMPTY_MODEL, ...demandModel(draft), identifiers, language: draft.language },
+    model: { ...demandModel(draft), identifiers, contact, language: draft.language },
   };
 }
 

@@ -17,7 +17,7 @@ export class RequestPapers {
   draft(request: RequestDetail): Outgoing {
     const { id, letter, recipient, bounced, reference, timeline } = request;
     return {
-      key: `${id}/${timeline.length}`,
+      key: JSON.stringify([id, timeline.length, letter.blocks, recipient]),
       letter,
       recipient,
       channels: channelsFor(recipient, bounced),
@@ -30,6 +30,7 @@ export class RequestPapers {
   followUp(request: RequestDetail, letter: Letter, followUp: FollowUp): Outgoing {
     return {
       ...this.draft(request),
+      key: JSON.stringify([request.id, request.timeline.length, followUp]),
       letter,
       channels: channelsFor(
         { ...request.recipient, preferredChannel: request.channel },

@@ -41,9 +41,7 @@
       [hint]="'composer.noteHint' | transloco"
     />
 
-    <details
-      [open]="unreachable() || composition.bounced.length > 0 || form.fields.contact().invalid()"
-    >
+    <details [open]="showsContact() || form.fields.contact().invalid()">
       <summary>{{ 'composer.otherAddress' | transloco }}</summary>
       <app-contact-fields
         [email]="form.fields.contact.email"
@@ -55,19 +53,21 @@
     <app-letter-section [language]="form.fields.language"
       ><app-letter-preview [letter]="composer.letter()" [render]="composer.render"
     /></app-letter-section>
+  } @else if (source.value()) {
+    <p class="soft">{{ 'errors.step_not_allowed' | transloco }}</p>
   }
   @if (composer.composition()) {
     <div footer class="stack tight">
       <app-form-error [message]="form.error()" />
       @if (composer.channel(); as channel) {
-        <ion-button [attr.aria-busy]="form.busy()" (click)="save(channel)">{{
+        <ion-button [attr.aria-busy]="form.busy()" (click)="save({ opensWay: true })">{{
           'send.way.' + channel | transloco
         }}</ion-button>
       }
       <ion-button
         [fill]="composer.channel() ? 'outline' : 'solid'"
         [attr.aria-busy]="form.busy()"
-        (click)="save()"
+        (click)="save({ opensWay: false })"
       >
         {{ 'composer.save' | transloco }}
       </ion-button>

@@ -12,11 +12,13 @@ import { Composer } from '../../../../services/app/requests/composer.ts';
 import {
   compositionForCompany,
   compositionForDraft,
+  contactOf,
+  EMPTY_MODEL,
 } from '../../../../services/app/requests/composition.ts';
 import { KnownIdentifiers } from '../../../../services/app/requests/known-identifiers.ts';
 import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
 import { requestPath, RequestsState } from '../../../../services/app/requests/requests.state.ts';
-import { channelsFor, destinationOf, type Channel } from '../../../../shared/rules/channels.ts';
+import { channelsFor, destinationOf } from '../../../../shared/rules/channels.ts';
 import { withEmails } from '../../../../shared/rules/identifiers.ts';
 import { CompanyLabel } from '../../components/company-label.ts';
 import { FormError } from '../../components/form-error.ts';
@@ -71,13 +73,15 @@ export class ComposerPage {
   protected readonly draftId = routeParam('id');
   readonly #draft = this.#requests.one(this.draftId);
   protected readonly source = this.draftId ? this.#draft : this.#company;
-  protected readonly back = this.draftId ? `${requestPath(this.draftId)}/send` : '/requests/new';
+  readonly #queueUrl = routeParam('from') === 'queue' ? '/requests/queue' : undefined;
+  protected readonly back =
+    this.#queueUrl ?? (this.draftId ? `${requestPath(this.draftId)}/send` : '/requests/new');
 
   protected readonly composer = new Composer(
     `composer:${this.draftId || this.#companyId}:${this.#wishes.type}:${this.#wishes.leak}`,
     computed(() => {
       const [draft, company] = [this.#draft.value(), this.#company.value()];
-      if (!company) return draft && compositionForDraft(draft);
+      if (!company) return draft?.status === 'draft' ? compositionForDraft(draft) : undefined;
       const identifiers = withEmails(
         this.#known.startWith(company.identifiers),
         this.#leaks.emailsIn(this.#wishes.leak),
@@ -90,19 +94,28 @@ export class ComposerPage {
     const recipient = this.composer.composition()?.recipient;
     return recipient !== undefined && channelsFor(recipient).length === 0;
   });
+  protected readonly showsContact = computed(() => {
+    const { bounced = [], model = EMPTY_MODEL } = this.composer.composition() ?? {};
+    const hasOwn = Object.keys(contactOf(model)).length > 0;
+    return hasOwn || bounced.length > 0 || this.unreachable();
+  });
 
-  /** Saves the draft and shows its ways of sending. With a channel, that way opens at once. */
-  protected async save(channel?: Channel): Promise<void> {
+  /** Saves the draft and shows its ways of sending. The best of them may open at once. */
+  protected async save({ opensWay }: { opensWay: boolean }): Promise<void> {
     const draft = await this.composer.save((request, force) =>
       this.draftId
         ? this.#requests.change(this.draftId, request, force)
         : this.#requests.create(request, force),
     );
     if (!draft) return;
+    const outgoing = this.#papers.draft(draft);
+    const [channel] = outgoing.channels;
     await Promise.all([
-      channel && this.#sender.handOver(this.#papers.draft(draft), channel),
+      opensWay && channel && this.#sender.handOver(outgoing, channel),
       this.#storage.remove('form:company-search'),
-      this.#nav.navigateRoot(`${requestPath(draft.id)}/send`, { replaceUrl: true }),
+      this.#queueUrl
+        ? this.#nav.navigateBack(this.#queueUrl, { replaceUrl: true })
+        : this.#nav.navigateRoot(`${requestPath(draft.id)}/send`, { replaceUrl: true }),
     ]);
   }
 }
