@@ -12,7 +12,7 @@ export async function shapeOutput(api: Api): Promise<void> {
     let compiled: z.ZodMiniType | undefined;
     return (answer) => {
       const { data, error } = z.safeParse((compiled ??= z.compile(schema)), answer);
-      if (error) throw new ResponseSerializationError(method, url, { cause: error as never });
+      if (error) throw new ResponseSerializationError(method, url, { cause: error });
       return JSON.stringify(data);
     };
   });
