@@ -1,14 +1,7 @@
 import { mailedToken, signInAgain } from '../support/account.ts';
 import { expect, expectAccessible, test } from '../support/browser.ts';
 import { ok, PASSWORD } from '../support/client.ts';
-
-const button = (screen, name) => screen.getByRole('button', { name, exact: true });
-
-async function enter(front, email, password, action) {
-  await front.getByLabel('E-mail', { exact: true }).fill(email);
-  await front.getByLabel('Password', { exact: true }).fill(password);
-  await button(front, action).click();
-}
+import { button, enter } from '../support/locators.ts';
 
 test('acceptance 1: a new user reaches an empty app', async ({ page, front }) => {
   await page.goto('/');

@@ -1,9 +1,8 @@
 import { expect, expectAccessible, test } from '../support/browser.ts';
 import { addClaim, EXTERNAL, joinClaim } from '../support/claims.ts';
 import { ok } from '../support/client.ts';
+import { button } from '../support/locators.ts';
 import { customCompany, draftRequest } from '../support/requests.ts';
-
-const button = (front, name) => front.getByRole('button', { name, exact: true });
 
 async function answerAndJoin(front, answer, { consent = true } = {}) {
   await front.getByRole('radio', { name: answer }).click();

@@ -3,12 +3,12 @@ import { attach, pdfOfSize } from '../support/attachments.ts';
 import { expect, expectAccessible, test } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
 import { DESCRIPTION, draftComplaint, filedComplaint, pdfWith } from '../support/complaints.ts';
+import { button } from '../support/locators.ts';
 import { catchMailLinks, countTaps } from '../support/mail-links.ts';
 import { pdfText } from '../support/pdf-text.ts';
 import { overdueRequest, sentRequest } from '../support/requests.ts';
 
 const composerOf = ({ id }) => `/requests/complaints/new?request=${id}`;
-const button = (screen, name) => screen.getByRole('button', { name, exact: true });
 
 /** Notes the outside pages that the app opens, and loads none. */
 async function catchPages(page) {

@@ -2,18 +2,11 @@ import { expect, expectAccessible } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
 import { findCompany } from '../support/companies.ts';
 import { pasteSites, press, test as base } from '../support/discover.ts';
-import { giveLeaks, startLeakStandIn } from '../support/leaks.ts';
+import { leakFixtures } from '../support/leak-fixtures.ts';
+import { giveLeaks } from '../support/leaks.ts';
 import { sentRequest } from '../support/requests.ts';
 
-const test = base.extend({
-  provider: ['hibp', { option: true }],
-  standIn: async ({ provider }, use) => {
-    const standIn = await startLeakStandIn({ provider });
-    await use(standIn);
-    await standIn.close();
-  },
-  serverEnv: ({ standIn }, use) => use(standIn.env),
-});
+const test = base.extend(leakFixtures('hibp'));
 
 async function draftsOf(user) {
   const items = (await ok(user.get('/requests'))).filter(({ status }) => status === 'draft');

@@ -1,17 +1,9 @@
 import { fillSampleAccount } from '../demo/sample-account.ts';
 import { pathsOf, PUBLIC_PATHS } from '../demo/screens.ts';
 import { expect, expectAccessible, settled, test as base } from '../support/browser.ts';
-import { startLeakStandIn } from '../support/leaks.ts';
+import { leakFixtures } from '../support/leak-fixtures.ts';
 
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  standIn: async ({}, use) => {
-    const standIn = await startLeakStandIn();
-    await use(standIn);
-    await standIn.close();
-  },
-  serverEnv: ({ standIn }, use) => use(standIn.env),
-});
+const test = base.extend(leakFixtures());
 
 const LOOKS = [
   { name: 'phone, light', width: 390, colorScheme: 'light' },

@@ -1,18 +1,13 @@
 import { FAULTS } from '../stand-ins/leak-stand-in.ts';
 import { test as base, expect, expectAccessible } from '../support/browser.ts';
 import { addClaim } from '../support/claims.ts';
-import { giveLeaks, lastCodeFor, startLeakStandIn } from '../support/leaks.ts';
+import { leakFixtures } from '../support/leak-fixtures.ts';
+import { giveLeaks, lastCodeFor } from '../support/leaks.ts';
 
 const REFUSAL = "Couldn't check now, try later";
 
 const test = base.extend({
-  provider: ['hibp', { option: true }],
-  standIn: async ({ provider }, use) => {
-    const standIn = await startLeakStandIn({ provider });
-    await use(standIn);
-    await standIn.close();
-  },
-  serverEnv: ({ standIn }, use) => use(standIn.env),
+  ...leakFixtures('hibp'),
   user: async ({ server }, use) => {
     const user = await server.signUp();
     await server.verify(user);

@@ -2,20 +2,12 @@ import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { storedFiles } from '../support/attachments.ts';
 import { test as base, expect, expectAccessible } from '../support/browser.ts';
-import { PASSWORD } from '../support/client.ts';
 import { useEveryFeature } from '../support/every-feature.ts';
-import { startLeakStandIn } from '../support/leaks.ts';
+import { leakFixtures } from '../support/leak-fixtures.ts';
+import { enter } from '../support/locators.ts';
 import { placesHolding, rowsMentioning } from '../support/stored-data.ts';
 
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
-  standIn: async ({}, use) => {
-    const standIn = await startLeakStandIn();
-    await use(standIn);
-    await standIn.close();
-  },
-  serverEnv: ({ standIn }, use) => use(standIn.env),
-});
+const test = base.extend(leakFixtures());
 
 async function deleteByTyping(page, front, word) {
   await front.getByRole('button', { name: 'Delete my account' }).click();
@@ -23,12 +15,6 @@ async function deleteByTyping(page, front, word) {
   await dialog.getByRole('textbox').fill(word);
   await dialog.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(dialog).toBeHidden();
-}
-
-async function signIn(front, email) {
-  await front.getByLabel('E-mail').fill(email);
-  await front.getByLabel('Password').fill(PASSWORD);
-  await front.getByRole('button', { name: 'Sign in' }).click();
 }
 
 test('acceptance 11: account deletion removes everything', async ({
@@ -60,7 +46,7 @@ test('acceptance 11: account deletion removes everything', async ({
   expect(await placesHolding(server, user.id)).toEqual([]);
   expect(await storedFiles(server)).toEqual([]);
   await front.getByRole('button', { name: 'I already have an account' }).click();
-  await signIn(front, user.email);
+  await enter(front, user.email);
   await expect(front.getByText('The e-mail address or the password is wrong')).toBeVisible();
 });
 
@@ -69,7 +55,7 @@ test('the public page deletes an account without the app', async ({ page, front,
   await page.goto('/delete-account');
   await expect(front.getByText('Sign in to delete your account')).toBeVisible();
   await expectAccessible(page);
-  await signIn(front, user.email);
+  await enter(front, user.email);
   await deleteByTyping(page, front, 'Delete ');
   await expect(front.getByText('Your account and all its data are deleted')).toBeVisible();
   expect(await rowsMentioning(server, user.id)).toEqual({});

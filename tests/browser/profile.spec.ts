@@ -1,8 +1,7 @@
 import { nextCode, signInAgain } from '../support/account.ts';
 import { expect, expectAccessible, test } from '../support/browser.ts';
 import { ok, PASSWORD } from '../support/client.ts';
-
-const button = (screen, name) => screen.getByRole('button', { name, exact: true });
+import { button, enter } from '../support/locators.ts';
 
 test('reminders are switched, and stay as they were when that fails', async ({
   page,
@@ -82,9 +81,7 @@ test('two-step sign-in is turned on, and a recovery code signs in', async ({
   await page.goto('/profile');
   await button(front, 'Sign out').click();
   await expect(front.getByText('You are signed out')).toBeVisible();
-  await front.getByLabel('E-mail').fill(user.email);
-  await front.getByLabel('Password').fill(PASSWORD);
-  await button(front, 'Sign in').click();
+  await enter(front, user.email);
   await front.getByLabel('Code').fill(recoveryCode.toLowerCase());
   await button(front, 'Sign in').click();
   await expect(page).toHaveURL(/\/requests$/);

@@ -1,19 +1,12 @@
 import { test as base, expect } from '../support/browser.ts';
 import { findCompany } from '../support/companies.ts';
-import { giveLeaks, startLeakStandIn } from '../support/leaks.ts';
+import { leakFixtures } from '../support/leak-fixtures.ts';
+import { giveLeaks } from '../support/leaks.ts';
 import { sentRequest } from '../support/requests.ts';
 
 const HEADING = 'Collective claims against this company';
 
-const test = base.extend({
-  provider: 'hibp',
-  standIn: async ({ provider }, use) => {
-    const standIn = await startLeakStandIn({ provider });
-    await use(standIn);
-    await standIn.close();
-  },
-  serverEnv: ({ standIn }, use) => use(standIn.env),
-});
+const test = base.extend(leakFixtures('hibp'));
 
 test('a leak links to its claims, and to no others', async ({
   server,

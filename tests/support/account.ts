@@ -1,10 +1,14 @@
 import { TOTP } from 'otpauth';
 import { createClient, ok, PASSWORD } from './client.ts';
 
-/** The token of the latest link to `page` that was mailed to the address. */
-export async function mailedToken(server, email, page) {
+/** The latest match of a global `pattern` in the mail to the address. */
+export async function lastMailed(server, email, pattern) {
   const texts = (await server.mailsTo(email)).map(({ text }) => text).join('\n');
-  return texts.match(new RegExp(`(?<=/${page}\\?token=)[\\w-]+`, 'g'))?.at(-1);
+  return texts.match(pattern)?.at(-1);
+}
+
+export function mailedToken(server, email, page) {
+  return lastMailed(server, email, new RegExp(`(?<=/${page}\\?token=)[\\w-]+`, 'g'));
 }
 
 export async function signInAgain(server, { email }, extra = {}) {

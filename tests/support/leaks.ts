@@ -1,4 +1,5 @@
 import { startLeakStandIn } from '../stand-ins/leak-stand-in.ts';
+import { lastMailed } from './account.ts';
 import { ok } from './client.ts';
 import { startServer } from './server.ts';
 
@@ -6,12 +7,8 @@ export { startLeakStandIn };
 
 const FLAGS = { spam_list: 'IsSpamList', malware: 'IsStealerLog', fabricated: 'IsFabricated' };
 
-export async function lastCodeFor(server, email) {
-  const texts = (await server.mailsTo(email)).map(({ text }) => text);
-  return texts
-    .join('\n')
-    .match(/(?<=code is )\d{6}/g)
-    .at(-1);
+export function lastCodeFor(server, email) {
+  return lastMailed(server, email, /(?<=code is )\d{6}/g);
 }
 
 /** Puts an address on the user's list if it is missing, and confirms it with its code. */

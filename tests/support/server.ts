@@ -2,6 +2,7 @@ import { buildHttp } from '../../src/routes/server/http/http.ts';
 import { closeContext, openContext } from '../../src/services/server/context.ts';
 import { seed } from '../../src/services/server/seed.ts';
 import { readSettings } from '../../src/services/server/settings.ts';
+import { mailedToken } from './account.ts';
 import { ADMIN_TOKEN, createClient, ok, signUp } from './client.ts';
 import { freePort } from './ports.ts';
 import { createStorage } from './storage.ts';
@@ -68,11 +69,7 @@ export async function startServer(env = {}, { onMail, addRoutes } = {}) {
     },
     /** Follows the link in the user's verification mail. */
     async verify(user) {
-      const texts = (await this.mailsTo(user.email)).map(({ text }) => text);
-      const token = texts
-        .join('\n')
-        .match(/(?<=verify-email\?token=)[\w-]+/g)
-        .at(-1);
+      const token = await mailedToken(this, user.email, 'verify-email');
       await ok(this.anonymous.post('/auth/verify-email', { token }));
     },
     async stop() {
