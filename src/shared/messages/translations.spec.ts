@@ -49,6 +49,11 @@ describe.each([
     expect([...listed].sort()).toEqual(languages);
   });
 
+  test('no two files define one key, as the later would hide the earlier', () => {
+    const keys = filesOf('en').flatMap((file) => Object.keys(read(`${root}/en/${file}`)));
+    expect(keys.filter((key, at) => keys.indexOf(key) !== at)).toEqual([]);
+  });
+
   test.each(languages)('[%s] has the keys, placeholders and numbers of English', (language) => {
     expect(filesOf(language)).toEqual(filesOf('en'));
     for (const file of filesOf('en')) {

@@ -43,7 +43,7 @@ function readTable(text: string, columns: Record<string, CsvColumn>): ImportFile
   );
   if (!table) {
     const names = Object.keys(columns).join(', ');
-    throw new Failure(422, 'import_no_header', { values: { names } });
+    throw new Failure(422, 'import_no_columns', { values: { names } });
   }
   const rows = table.rows.map(({ cells, ...row }) => {
     const values = Object.entries(cells).map(([name, cell = '']): [string, unknown] => {
