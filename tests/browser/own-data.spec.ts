@@ -4,7 +4,7 @@ import { storedFiles } from '../support/attachments.ts';
 import { test as base, expect, expectAccessible } from '../support/browser.ts';
 import { useEveryFeature } from '../support/every-feature.ts';
 import { leakFixtures } from '../support/leak-fixtures.ts';
-import { enter } from '../support/locators.ts';
+import { button, enter } from '../support/locators.ts';
 import { placesHolding, rowsMentioning } from '../support/stored-data.ts';
 
 const test = base.extend(leakFixtures());
@@ -59,6 +59,21 @@ test('the public page deletes an account without the app', async ({ page, front,
   await deleteByTyping(page, front, 'Delete ');
   await expect(front.getByText('Your account and all its data are deleted')).toBeVisible();
   expect(await rowsMentioning(server, user.id)).toEqual({});
+});
+
+test('a double tap asks once, and Back takes the question away', async ({
+  page,
+  front,
+  server,
+  openAs,
+}) => {
+  await openAs(await server.signUp(), '/profile');
+  await front.getByRole('link', { name: 'Delete my account' }).click();
+  await button(front, 'Delete my account').evaluate((inner) => [inner.click(), inner.click()]);
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect(page.locator('ion-alert')).toHaveCount(1);
+  await page.goBack();
+  await expect(page.locator('ion-alert')).toHaveCount(0);
 });
 
 test('both exports are downloaded', async ({ page, front, server, standIn, openAs }) => {

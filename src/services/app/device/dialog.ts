@@ -13,23 +13,32 @@ interface Question {
 export class DeviceDialog {
   readonly #injector = inject(Injector);
   readonly #language = inject(Language);
+  #isOpen = false;
 
   async confirm(question: Question): Promise<boolean> {
-    if (PHONE_BUILD) {
+    const agreed = await this.#alone(async () => {
+      if (!PHONE_BUILD) return (await this.#alert(question, false)) !== undefined;
       const { Dialog } = await import('@capacitor/dialog');
       return (await Dialog.confirm(this.#options(question))).value;
-    }
-    return (await this.#alert(question, false)) !== undefined;
+    });
+    return agreed ?? false;
   }
 
   /** Gives what was typed, or undefined on cancel. */
-  async prompt(question: Question): Promise<string | undefined> {
-    if (PHONE_BUILD) {
+  prompt(question: Question): Promise<string | undefined> {
+    return this.#alone(async () => {
+      if (!PHONE_BUILD) return this.#alert(question, true);
       const { Dialog } = await import('@capacitor/dialog');
       const { value, cancelled } = await Dialog.prompt(this.#options(question));
       return cancelled ? undefined : value;
-    }
-    return this.#alert(question, true);
+    });
+  }
+
+  /** The second tap of a double tap counts as cancelled. */
+  async #alone<Answer>(ask: () => Promise<Answer>): Promise<Answer | undefined> {
+    if (this.#isOpen) return undefined;
+    this.#isOpen = true;
+    return ask().finally(() => (this.#isOpen = false));
   }
 
   #options({ title, message, okLabel }: Question): ConfirmOptions {
@@ -49,8 +58,12 @@ export class DeviceDialog {
         { text: okLabel, role: 'confirm' },
       ],
     });
+    const dismiss = (): void => void alert.dismiss();
+    addEventListener('popstate', dismiss);
+    const answer = alert.onDidDismiss<{ values?: { text?: string } }>();
     await alert.present();
-    const { role, data } = await alert.onDidDismiss<{ values?: { text?: string } }>();
+    const { role, data } = await answer;
+    removeEventListener('popstate', dismiss);
     return role === 'confirm' ? (data?.values?.text ?? '') : undefined;
   }
 }
