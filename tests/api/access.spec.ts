@@ -11,6 +11,7 @@ const PUBLIC = [
   'GET /about',
   'GET /health',
   'GET /openapi.json',
+  'POST /auth/account-exists',
   'POST /auth/forgot-password',
   'POST /auth/login',
   'POST /auth/reset-password',

@@ -1,7 +1,9 @@
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
+import { signInAgain } from '../support/account.ts';
 import { storedFiles } from '../support/attachments.ts';
 import { test as base, expect, expectAccessible } from '../support/browser.ts';
+import { ok } from '../support/client.ts';
 import { useEveryFeature } from '../support/every-feature.ts';
 import { leakFixtures } from '../support/leak-fixtures.ts';
 import { button, enter } from '../support/locators.ts';
@@ -59,6 +61,28 @@ test('the public page deletes an account without the app', async ({ page, front,
   await deleteByTyping(page, front, 'Delete ');
   await expect(front.getByText('Your account and all its data are deleted')).toBeVisible();
   expect(await rowsMentioning(server, user.id)).toEqual({});
+});
+
+test('another device forgets its forms once the account is deleted, and not before', async ({
+  page,
+  front,
+  server,
+  openAs,
+}) => {
+  const user = await server.signUp();
+  const onDevice = () => page.evaluate(() => JSON.stringify(localStorage));
+  const elsewhere = await signInAgain(server, user);
+  await openAs(user, '/profile/details');
+  await front.getByLabel('Full legal name').fill('Anna Unsent');
+  await ok(elsewhere.delete('/sessions'));
+  await Promise.all([page.waitForResponse('**/account-exists'), button(front, 'Save').click()]);
+  await expect(front.getByText('Sign in again to go on')).toBeVisible();
+  expect(await onDevice()).toContain('Anna Unsent');
+
+  await ok(elsewhere.delete('/users/me'));
+  await page.reload();
+  await expect(front.getByText('Your account and all its data are deleted')).toBeVisible();
+  expect(await onDevice()).not.toMatch(new RegExp(`Anna Unsent|${user.id}`));
 });
 
 test('a double tap asks once, and Back takes the question away', async ({

@@ -1,17 +1,20 @@
 import type { FastifyRequest } from 'fastify';
 import { signIn, signUp } from '../../services/server/account/auth.service.ts';
 import type { Caller } from '../../services/server/account/caller.ts';
+import { accountExists } from '../../services/server/account/deletion.service.ts';
 import { resendVerification, verifyEmail } from '../../services/server/account/email.service.ts';
 import { forgotPassword, resetPassword } from '../../services/server/account/password.service.ts';
 import { endSession } from '../../services/server/account/sessions.service.ts';
 import type { Context } from '../../services/server/context.ts';
 import {
+  accountExistsSchema,
   forgotPasswordSchema,
   passwordResetSchema,
   signInSchema,
   signUpSchema,
   tokenSchema,
 } from '../../shared/contracts/auth.contract.ts';
+import { idParams } from '../../shared/contracts/fields.ts';
 import { PUBLIC, USER, type Api } from './http/api.ts';
 import { NO_CONTENT, whenDone } from './http/no-content.ts';
 
@@ -43,6 +46,19 @@ export function authRoutes(api: Api, ctx: Context): void {
     '/auth/logout',
     { config: USER, schema: { summary: 'Sign out', response: NO_CONTENT } },
     ({ user, sessionId }, reply) => whenDone(reply, endSession(ctx, user, sessionId)),
+  );
+
+  api.post(
+    '/auth/account-exists',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Say whether the account with this id still exists',
+        body: idParams,
+        response: { 200: accountExistsSchema },
+      },
+    },
+    async ({ body }) => ({ exists: await accountExists(ctx, body.id) }),
   );
 
   api.post(

@@ -13,13 +13,18 @@ export class Session {
     return this.#storage.get('session:token');
   }
 
+  /** The id of the account whose forms are kept. */
+  get formOwner(): string | undefined {
+    return this.#storage.get('form:owner');
+  }
+
   start(token: string): Promise<void> {
     return this.#storage.set('session:token', token);
   }
 
   /** Kept forms belong to one account. Call this once it is known who has signed in. */
   async claimForms(userId: string): Promise<void> {
-    if (this.#storage.get('form:owner') !== userId) await this.#storage.wipe('form');
+    if (this.formOwner !== userId) await this.#storage.wipe('form');
     await this.#storage.set('form:owner', userId);
   }
 

@@ -49,3 +49,6 @@ export type SecondFactorProof = z.infer<typeof secondFactorProofSchema>;
 
 export const recoveryCodesSchema = z.object({ recoveryCodes: z.array(z.string()) });
 export type RecoveryCodes = z.infer<typeof recoveryCodesSchema>;
+
+export const accountExistsSchema = z.object({ exists: z.boolean() });
+export type AccountExists = z.infer<typeof accountExistsSchema>;

@@ -1,5 +1,7 @@
 import { addDays } from '../../../src/utils/day.ts';
 import { expect, expectAccessible, test } from '../../support/browser.ts';
+import { ok } from '../../support/client.ts';
+import { button } from '../../support/locators.ts';
 import { customCompany, recordReply, sentRequest, takeStep } from '../../support/requests.ts';
 
 const BERLIN = { timeZone: 'Europe/Berlin' };
@@ -46,6 +48,35 @@ test('asks on a tap, then follows the deadline, the setting and sign-out', async
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => [...times(phone), ...phone.notifications.shown]).toEqual([]);
 });
+
+for (const where of ['here', 'on another device']) {
+  test(`deleting the account ${where} removes them, shown or not`, async ({
+    page,
+    server,
+    openAs,
+    phone,
+    front,
+  }) => {
+    const user = await server.signUp(BERLIN);
+    await sentRequest(user);
+    phone.notifications.permission = 'granted';
+    await openAs(user, '/profile/delete-account');
+    await expect.poll(() => times(phone)).toHaveLength(3);
+    phone.notifications.shown.push(phone.notifications.pending[0]);
+
+    if (where === 'here') {
+      await button(front, 'Delete my account').click();
+      await page.getByRole('alertdialog').getByRole('textbox').fill('DELETE');
+      await button(page.getByRole('alertdialog'), 'Delete').click();
+    } else {
+      await ok(user.delete('/users/me'));
+      await phone.resume();
+    }
+    await expect(front.getByText('Your account and all its data are deleted')).toBeVisible();
+    await expect.poll(() => [...times(phone), ...phone.notifications.shown]).toEqual([]);
+    expect(JSON.stringify([...phone.preferences])).not.toContain(user.id);
+  });
+}
 
 test('says so when denied, until the system’s settings allow it', async ({
   server,

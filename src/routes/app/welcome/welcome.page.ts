@@ -2,6 +2,7 @@ import { Component, inject, signal } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
+import { AccountState } from '../../../services/app/account/account.state.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
 import { Intro } from './intro.ts';
@@ -60,6 +61,10 @@ export class WelcomePage {
 
   protected readonly reason = REASONS.find((reason) => reason === this.#query.get('reason'));
   protected readonly creating = signal(this.reason === 'deleted' || !(this.reason ?? this.#next));
+
+  constructor() {
+    void inject(AccountState).forgetIfDeleted();
+  }
 
   protected async enter(): Promise<void> {
     const inApp = this.#next?.match(/^\/[a-z].*/)?.[0];

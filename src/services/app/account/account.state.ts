@@ -1,5 +1,5 @@
 import { computed, inject, Service } from '@angular/core';
-import type { SignIn, Token } from '../../../shared/contracts/auth.contract.ts';
+import type { AccountExists, SignIn, Token } from '../../../shared/contracts/auth.contract.ts';
 import type { Account, ProfileChange } from '../../../shared/contracts/users.contract.ts';
 import { interfaceLanguageFor } from '../../../shared/messages/languages.ts';
 import { dayAt, type Day } from '../../../utils/day.ts';
@@ -46,6 +46,16 @@ export class AccountState {
   async signOut(): Promise<void> {
     await this.#api.post('/auth/logout').catch(() => undefined);
     await this.#session.end('signed-out');
+  }
+
+  /** Forms outlive an ended session, but not an account that was deleted on another device. */
+  async forgetIfDeleted(): Promise<void> {
+    const id = this.#session.formOwner;
+    if (!id) return;
+    const answer = await this.#api
+      .post<AccountExists>('/auth/account-exists', { id })
+      .catch(() => undefined);
+    if (answer?.exists === false && !this.#session.token) await this.#session.end('deleted');
   }
 
   /** The account keeps the choice for its mails, now or at the next sign-in. */

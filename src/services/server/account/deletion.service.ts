@@ -21,3 +21,9 @@ export async function deleteAccount(ctx: Context, user: User): Promise<void> {
   await filesGone();
   await scrubDeleted(ctx);
 }
+
+/** Lets a device whose token was refused tell a deleted account from an ended session. */
+export async function accountExists({ db }: Core, id: string): Promise<boolean> {
+  const row = await db.sql.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst();
+  return row !== undefined;
+}
