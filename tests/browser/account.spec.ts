@@ -98,6 +98,9 @@ test('the mailed link confirms the address, once', async ({ page, front, server 
   await expectAccessible(page);
   await page.reload();
   await expect(front.getByText('expired or was already used')).toBeVisible();
+  await front.getByRole('link', { name: 'Continue' }).click();
+  await enter(front, user.email);
+  await expect(front.getByText('Not checked yet')).toBeVisible();
 });
 
 test('a forgotten password is replaced', async ({ page, front, server }) => {
@@ -117,6 +120,24 @@ test('a forgotten password is replaced', async ({ page, front, server }) => {
   await expect(front.getByText('Your password is changed')).toBeVisible();
   await enter(front, email, 'amber-meadow-compass', 'Sign in');
   await expect(page).toHaveURL(/\/requests$/);
+});
+
+test('a reset on a signed-in device says that it worked', async ({
+  page,
+  front,
+  server,
+  openAs,
+}) => {
+  const user = await server.signUp();
+  await openAs(user, '/profile/password');
+  await front.getByRole('link', { name: 'Forgot your password?' }).click();
+  await button(front, 'Send link').click();
+  await expect(front.getByText('a link is on its way')).toBeVisible();
+  const token = await mailedToken(server, user.email, 'reset-password');
+  await page.goto(`/reset-password?token=${token}`);
+  await front.getByLabel('New password').fill('amber-meadow-compass');
+  await button(front, 'Save').click();
+  await expect(front.getByText('Your password is changed')).toBeVisible();
 });
 
 test.describe('with the operator’s details', () => {

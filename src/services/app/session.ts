@@ -2,7 +2,7 @@ import { inject, Service } from '@angular/core';
 import { DeviceStorage } from './device/storage.ts';
 
 /** Why the welcome screen is shown again. */
-export type EndReason = 'expired' | 'signed-out' | 'deleted';
+export type EndReason = 'expired' | 'reset' | 'signed-out' | 'deleted';
 
 @Service()
 export class Session {
@@ -35,7 +35,7 @@ export class Session {
     const query = new URLSearchParams({ reason });
     await this.#storage.close('session');
     if (reason === 'expired') query.set('next', location.pathname + location.search);
-    else await this.#storage.close('form');
+    else if (reason !== 'reset') await this.#storage.close('form');
     location.replace(`/welcome?${query}`);
   }
 }

@@ -1,6 +1,5 @@
 import { Component, inject } from '@angular/core';
 import { ActivatedRoute, RouterLink } from '@angular/router';
-import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
 import { Form } from '../../../services/app/form.ts';
@@ -30,7 +29,6 @@ import { TextField } from '../components/text-field.ts';
 })
 export class ResetPasswordPage {
   readonly #links = inject(MailedLinks);
-  readonly #nav = inject(NavController);
   readonly #token = inject(ActivatedRoute).snapshot.queryParamMap.get('token') ?? 'missing';
 
   protected readonly form = new Form({
@@ -40,7 +38,6 @@ export class ResetPasswordPage {
   });
 
   protected async save(): Promise<void> {
-    const done = await this.form.submit((reset) => this.#links.resetPassword(reset));
-    if (done) await this.#nav.navigateRoot('/welcome?reason=reset', { replaceUrl: true });
+    await this.form.submit((reset) => this.#links.resetPassword(reset));
   }
 }

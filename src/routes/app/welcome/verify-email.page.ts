@@ -39,7 +39,7 @@ import { VerifyNotice } from './verify-notice.ts';
       } @else {
         <p class="soft" role="status">{{ 'common.loading' | transloco }}</p>
       }
-      <ion-button footer routerLink="/requests" routerDirection="root">{{
+      <ion-button footer routerLink="/leaks" routerDirection="root">{{
         'verify.continue' | transloco
       }}</ion-button>
     </app-page>

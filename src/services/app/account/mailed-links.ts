@@ -1,6 +1,7 @@
 import { inject, Service } from '@angular/core';
 import type { Credentials, PasswordReset } from '../../../shared/contracts/auth.contract.ts';
 import { ApiClient } from '../api/api-client.ts';
+import { Session } from '../session.ts';
 import { AccountState } from './account.state.ts';
 
 /** The calls that ask for a link by mail, or follow one. */
@@ -8,6 +9,7 @@ import { AccountState } from './account.state.ts';
 export class MailedLinks {
   readonly #api = inject(ApiClient);
   readonly #account = inject(AccountState);
+  readonly #session = inject(Session);
 
   resendVerification(): Promise<void> {
     return this.#api.post('/auth/resend-verification');
@@ -26,7 +28,9 @@ export class MailedLinks {
     return this.#api.post('/auth/forgot-password', { email });
   }
 
-  resetPassword(reset: PasswordReset): Promise<void> {
-    return this.#api.post('/auth/reset-password', reset);
+  /** A reset ends every session, so this device's too. */
+  async resetPassword(reset: PasswordReset): Promise<void> {
+    await this.#api.post('/auth/reset-password', reset);
+    await this.#session.end('reset');
   }
 }
