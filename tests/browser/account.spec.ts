@@ -106,10 +106,13 @@ test('the mailed link confirms the address, once', async ({ page, front, server 
 test('a forgotten password is replaced', async ({ page, front, server }) => {
   const { email } = await server.signUp();
   await page.goto('/welcome');
+  await enter(front, email, 'amber-meadow-compass', 'Create account');
+  await expect(front.getByText('Sign in instead')).toBeVisible();
   await button(front, 'I already have an account').click();
+  await expect(front.getByText('Sign in instead')).toBeHidden();
   await front.getByRole('link', { name: 'Forgot your password?' }).click();
   await expect(button(front, 'Send link')).toBeVisible();
-  await front.getByLabel('E-mail').fill(email);
+  await expect(front.getByLabel('E-mail')).toHaveValue(email);
   await button(front, 'Send link').click();
   await expect(front.getByText('a link is on its way')).toBeVisible();
   await expectAccessible(page);

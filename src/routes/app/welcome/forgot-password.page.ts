@@ -2,12 +2,14 @@ import { Component, inject, signal } from '@angular/core';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { MailedLinks } from '../../../services/app/account/mailed-links.ts';
+import { DeviceStorage } from '../../../services/app/device/storage.ts';
 import { Form } from '../../../services/app/form.ts';
 import { forgotPasswordSchema } from '../../../shared/contracts/auth.contract.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
 import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
+import { KEPT_EMAIL } from './sign-in-form.ts';
 import { TerminalNotice } from './terminal-notice.ts';
 
 @Component({
@@ -39,7 +41,10 @@ export class ForgotPasswordPage {
   protected readonly account = inject(AccountState);
   protected readonly sent = signal(false);
   protected readonly form = new Form({
-    initial: { email: this.account.query.value()?.email ?? '' },
+    initial: {
+      email:
+        this.account.query.value()?.email ?? inject(DeviceStorage).get<string>(KEPT_EMAIL) ?? '',
+    },
     schema: forgotPasswordSchema,
     keepAs: 'forgot-password',
   });

@@ -1,4 +1,4 @@
-import { Component, effect, inject, input, output, signal } from '@angular/core';
+import { Component, effect, inject, input, output, signal, untracked } from '@angular/core';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { isApiError } from '../../../services/app/api/api-error.ts';
@@ -8,7 +8,7 @@ import { signInSchema } from '../../../shared/contracts/auth.contract.ts';
 import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 
-const KEPT_EMAIL = 'form:sign-in-email';
+export const KEPT_EMAIL = 'form:sign-in-email';
 
 @Component({
   selector: 'app-sign-in-form',
@@ -58,6 +58,11 @@ export class SignInForm {
   });
 
   constructor() {
+    // What was wrong for creating an account need not be for signing in.
+    effect(() => {
+      this.creating();
+      untracked(() => this.form.reset(this.form.model()));
+    });
     // The address survives a reload. The password is never stored.
     effect(() => {
       const { email } = this.form.model();
