@@ -159,14 +159,21 @@ test('a leak leads to a request, unless no company is to blame', async ({
   ]);
   await openAs(user, `/leaks/${known.id}`);
   await press(front, 'Ask what was exposed');
-  await expect(page).toHaveURL(`/requests/new/${known.company.id}?type=access&leak=LinkedIn`);
+  await expect(page).toHaveURL(`/leaks/write/${known.company.id}?type=access&leak=LinkedIn`);
   await expect(front).toContainText('Articles 15 and 34');
+  await front.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL(`/leaks/${known.id}`);
+  await press(front, 'Ask what was exposed');
+  await press(front, 'Save draft');
+  await expect(page).toHaveURL(/\/requests\/.+\/send/);
+  await page.getByRole('tab', { name: 'Leaks' }).click();
+  await expect(page).toHaveURL(`/leaks/${known.id}`);
 
   await page.goto(`/leaks/${odd.id}`);
   await expect(front.getByRole('heading', { name: title })).toBeVisible();
   await expect(front.getByRole('listitem')).toHaveText('Dreams');
   await press(front, 'Delete my data');
-  await expect(page).toHaveURL(/\/requests\/new\?/);
+  await expect(page).toHaveURL(/\/leaks\/write\?/);
   expect(Object.fromEntries(new URL(page.url()).searchParams)).toEqual({
     q: 'unlisted.example',
     type: 'erase_full',

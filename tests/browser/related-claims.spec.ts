@@ -23,17 +23,21 @@ test('a leak links to its claims, and to no others', async ({
   await openAs(user, `/leaks/${odido.id}`);
   await front.getByRole('link', { name: 'Your address was in this leak' }).click();
   await expect(front.getByRole('heading', { name: 'Odido leak of 2026' })).toBeVisible();
+  await front.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL(`/leaks/${odido.id}`);
 
   await page.goto(`/leaks/${other.id}`);
   await expect(front).toContainText('2020');
   await expect(front).not.toContainText(HEADING);
 });
 
-test('a request links to its claims', async ({ server, openAs, front }) => {
+test('a request links to its claims', async ({ server, openAs, front, page }) => {
   const user = await server.signUp({ country: 'NL' });
   const request = await sentRequest(user, { companyId: (await findCompany(user, 'google')).id });
   await openAs(user, `/requests/${request.id}`);
   await expect(front.getByRole('heading', { name: HEADING })).toBeVisible();
   await front.getByRole('link', { name: 'Tracking by Google' }).click();
   await expect(front.getByRole('button', { name: 'Join' })).toBeVisible();
+  await front.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL(`/requests/${request.id}`);
 });

@@ -16,7 +16,7 @@ import { ClaimSum } from './claim-sum.ts';
         <ul class="rows">
           @for (claim of claims(); track claim.id) {
             <li>
-              <a class="row" [routerLink]="['/claims', claim.id]">
+              <a class="row" [routerLink]="[path(), claim.id]">
                 <app-monogram [name]="claim.companyName" />
                 <span class="grow">
                   <strong>{{ claim.title }}</strong>
@@ -36,4 +36,5 @@ import { ClaimSum } from './claim-sum.ts';
 export class ClaimRows {
   readonly heading = input.required<string>();
   readonly claims = input.required<MatchedClaim[]>();
+  readonly path = input('/claims');
 }

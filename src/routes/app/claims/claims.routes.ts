@@ -1,9 +1,12 @@
-import type { Routes } from '@angular/router';
+import type { Route, Routes } from '@angular/router';
+
+const loadDetail: Route['loadComponent'] = async () =>
+  (await import('./claim-detail.page.ts')).ClaimDetailPage;
 
 export const claimRoutes: Routes = [
   { path: '', loadComponent: async () => (await import('./claim-list.page.ts')).ClaimListPage },
-  {
-    path: ':id',
-    loadComponent: async () => (await import('./claim-detail.page.ts')).ClaimDetailPage,
-  },
+  { path: ':id', loadComponent: loadDetail },
 ];
+
+/** For the tabs that link to claims: Back only finds its way within one tab. */
+export const relatedClaimRoute: Route = { path: 'claims/:id', loadComponent: loadDetail };

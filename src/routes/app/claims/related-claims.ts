@@ -9,7 +9,11 @@ import { ClaimRows } from './claim-rows.ts';
 @Component({
   selector: 'app-related-claims',
   imports: [ClaimRows, TranslocoPipe],
-  template: `<app-claim-rows [heading]="'claims.related' | transloco" [claims]="related()" />`,
+  template: `<app-claim-rows
+    [heading]="'claims.related' | transloco"
+    [claims]="related()"
+    [path]="leakId() ? '/leaks/claims' : '/requests/claims'"
+  />`,
   styles: ':host { display: contents; }',
 })
 export class RelatedClaims {

@@ -61,7 +61,7 @@ export class LeakPage {
     type: 'access' | 'erase_full',
   ): Promise<void> {
     const queryParams = { ...(!company && { q: domain }), type, leak: breachName };
-    await this.#nav.navigateForward(['/requests/new', ...(company ? [company.id] : [])], {
+    await this.#nav.navigateForward(['/leaks/write', ...(company ? [company.id] : [])], {
       queryParams,
     });
   }

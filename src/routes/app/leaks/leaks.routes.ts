@@ -7,5 +7,15 @@ export const leakRoutes: Routes = [
     path: 'confirm/:id',
     loadComponent: async () => (await import('./confirm-email.page.ts')).ConfirmEmailPage,
   },
+  // A request about a leak is written within this tab, so that Back returns to the leak.
+  {
+    path: 'write',
+    loadComponent: async () =>
+      (await import('../requests/company/company-search.page.ts')).CompanySearchPage,
+  },
+  {
+    path: 'write/:companyId',
+    loadComponent: async () => (await import('../requests/composer/composer.page.ts')).ComposerPage,
+  },
   { path: ':id', loadComponent: async () => (await import('./leak.page.ts')).LeakPage },
 ];

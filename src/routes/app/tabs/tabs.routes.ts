@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { claimRoutes } from '../claims/claims.routes.ts';
+import { claimRoutes, relatedClaimRoute } from '../claims/claims.routes.ts';
 import { complaintRoutes } from '../complaints/complaints.routes.ts';
 import { discoverRoutes } from '../discover/discover.routes.ts';
 import { leakRoutes } from '../leaks/leaks.routes.ts';
@@ -12,8 +12,11 @@ export const tabRoutes: Routes = [
     path: '',
     component: Tabs,
     children: [
-      { path: 'requests', children: [...complaintRoutes, ...discoverRoutes, ...requestRoutes] },
-      { path: 'leaks', children: leakRoutes },
+      {
+        path: 'requests',
+        children: [relatedClaimRoute, ...complaintRoutes, ...discoverRoutes, ...requestRoutes],
+      },
+      { path: 'leaks', children: [relatedClaimRoute, ...leakRoutes] },
       { path: 'claims', children: claimRoutes },
       { path: 'profile', children: profileRoutes },
     ],
