@@ -1,5 +1,4 @@
 import { Component, inject } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { Feedback } from '../../../services/app/feedback.ts';
@@ -9,16 +8,16 @@ import {
   newMonitoredEmailSchema,
   type MonitoredEmail,
 } from '../../../shared/contracts/leaks.contract.ts';
-import { FormError } from '../components/form-error.ts';
 import { Page } from '../components/page.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 
 @Component({
   selector: 'app-add-email-page',
-  imports: [FormError, IonButton, Page, TextField, TranslocoPipe],
+  imports: [Page, ShortForm, TextField, TranslocoPipe],
   template: `
     <app-page [heading]="'leaks.add.title' | transloco" back="/leaks">
-      <form class="stack" novalidate (submit)="$event.preventDefault(); add()">
+      <app-short-form [form]="form" [action]="'leaks.confirm.send' | transloco" (submitted)="add()">
         <app-text-field
           kind="email"
           autocomplete="email"
@@ -26,11 +25,7 @@ import { TextField } from '../components/text-field.ts';
           [label]="'leaks.add.label' | transloco"
           [hint]="'leaks.add.hint' | transloco"
         />
-        <app-form-error [message]="form.error()" />
-        <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
-          'leaks.confirm.send' | transloco
-        }}</ion-button>
-      </form>
+      </app-short-form>
     </app-page>
   `,
 })

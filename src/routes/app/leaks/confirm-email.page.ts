@@ -6,16 +6,16 @@ import { Feedback } from '../../../services/app/feedback.ts';
 import { Form } from '../../../services/app/form.ts';
 import { LeaksState } from '../../../services/app/leaks/leaks.state.ts';
 import { confirmCodeSchema } from '../../../shared/contracts/leaks.contract.ts';
-import { FormError } from '../components/form-error.ts';
 import { Notice } from '../components/notice.ts';
 import { Page } from '../components/page.ts';
 import { routeParam } from '../components/route-param.ts';
+import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 import { TerminalNotice } from '../welcome/terminal-notice.ts';
 
 @Component({
   selector: 'app-confirm-email-page',
-  imports: [FormError, IonButton, Notice, Page, TerminalNotice, TextField, TranslocoPipe],
+  imports: [IonButton, Notice, Page, ShortForm, TerminalNotice, TextField, TranslocoPipe],
   template: `
     <app-page [heading]="'leaks.confirm.title' | transloco" back="/leaks" [data]="data">
       @if (address(); as address) {
@@ -26,21 +26,21 @@ import { TerminalNotice } from '../welcome/terminal-notice.ts';
         } @else if (hasCode()) {
           <p>{{ 'leaks.confirm.sent' | transloco: { email: address.email } }}</p>
           <app-terminal-notice />
-          <form class="stack" novalidate (submit)="$event.preventDefault(); confirm()">
+          <app-short-form
+            [form]="form"
+            [action]="'leaks.confirm.ok' | transloco"
+            (submitted)="confirm()"
+          >
             <app-text-field
               kind="digits"
               autocomplete="one-time-code"
               [field]="form.fields.code"
               [label]="'leaks.confirm.code' | transloco"
             />
-            <app-form-error [message]="form.error()" />
-            <ion-button type="submit" [attr.aria-busy]="form.busy()">{{
-              'leaks.confirm.ok' | transloco
-            }}</ion-button>
-            <button type="button" class="link" (click)="send()">
+            <button after type="button" class="link" (click)="send()">
               {{ 'leaks.confirm.resend' | transloco }}
             </button>
-          </form>
+          </app-short-form>
         } @else {
           <div class="stack tight">
             <h2>{{ address.email }}</h2>
