@@ -18,3 +18,9 @@ export function claimOf({ id, retired, fields }: Entry<ClaimFields>): Claim & Cl
 export async function readClaim(sql: Sql, id: string): Promise<Claim & ClaimFields> {
   return claimOf(found(await claimStore.find(sql, id)));
 }
+
+/** By id or by key, as the operator names it. */
+export async function claimNamed(sql: Sql, name: string): Promise<Claim & ClaimFields> {
+  const entries = await claimStore.all(sql);
+  return claimOf(found(entries.find(({ id, key }) => [id, key].includes(name.toLowerCase()))));
+}

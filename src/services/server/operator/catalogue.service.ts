@@ -42,7 +42,7 @@ export function changeEntry<Fields extends object>(
 ): Promise<ListedEntry> {
   const change = validated(entryChangeSchema, input);
   return editCatalogue(ctx, kind, async (trx, index) => {
-    const before = found(index.get(name));
+    const before = found(index.get(name) ?? index.get(name.toLowerCase()));
     const fields = validated(kind.schema, { ...before.fields, ...ownFields(change) });
     const holder = index.get(kind.keyOf(fields));
     if (holder && holder !== before) throw taken(holder);
