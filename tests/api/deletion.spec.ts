@@ -88,6 +88,20 @@ it('a leak check under way leaves nothing behind', async () => {
   expect(await placesHolding(server, user.id, address.id)).toEqual([]);
 });
 
+it('a weekly check under way goes on to the next user', async () => {
+  const [leaving, staying] = [await server.signUp(), await server.signUp()];
+  for (const user of [leaving, staying]) {
+    await verifiedAddress(server, user);
+    await ok(user.patch('/leak-settings', { consent: true, autoRecheck: true }));
+  }
+  deleteDuring(server.ctx.leakProvider, 'find', leaving);
+  await server.runDailyJob();
+  expect(await placesHolding(server, leaving.id)).toEqual([]);
+  expect(await ok(staying.get('/monitored-emails'))).toMatchObject([
+    { lastCheckedAt: expect.any(String) },
+  ]);
+});
+
 it('a daily job under way finishes, and leaves nothing behind', async () => {
   const users = await Promise.all(Array.from({ length: 6 }, () => server.signUp()));
   for (const user of users) await sentRequest(user, { sentAt: '2024-01-10' });

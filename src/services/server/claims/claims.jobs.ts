@@ -3,9 +3,9 @@ import { addDays, dayAt, startOfDay } from '../../../utils/day.ts';
 import { after, HOUR } from '../../../utils/instant.ts';
 import { todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
-import { Failure } from '../failure.ts';
 import { inTurns } from '../jobs/in-turns.ts';
 import { DAILY, type Job } from '../jobs/job.ts';
+import { unlessUserIsGone } from '../jobs/user-gone.ts';
 import { readClaim } from './claims.store.ts';
 import { acrossUsers } from './participants.store.ts';
 import { findParticipation, saveParticipation } from './participations.store.ts';
@@ -38,11 +38,6 @@ function remind(ctx: Context, user: User, id: string): Promise<boolean> {
     });
     return isDue;
   });
-}
-
-function unlessUserIsGone(error: unknown): false {
-  if (error instanceof Failure && error.code === 'unauthorized') return false;
-  throw error;
 }
 
 async function remindToRegister(ctx: Context, stopping: AbortSignal): Promise<number> {

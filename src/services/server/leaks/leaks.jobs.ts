@@ -3,6 +3,7 @@ import { findUser, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
 import { Failure } from '../failure.ts';
 import { DAILY, type Job } from '../jobs/job.ts';
+import { unlessUserIsGone } from '../jobs/user-gone.ts';
 import { checkAddress } from './leak-check.service.ts';
 import { getLeakSettings } from './leak-settings.service.ts';
 import { readStoredSettings, storeSettings, takeDueUser } from './leak-settings.store.ts';
@@ -55,7 +56,7 @@ async function recheckLeaks(ctx: Context, stopping: AbortSignal): Promise<number
     const user = userId && (await findUser(ctx, ctx.db.sql, userId));
     if (!user) break;
     const turn = await checkDueAddresses(ctx, user, stopping);
-    await endTurn(ctx, user, turn);
+    await endTurn(ctx, user, turn).catch(unlessUserIsGone);
     checked += turn.checked;
     if (turn.providerFailed) break;
   }
