@@ -49,7 +49,8 @@ export async function readRequests(
     .where('userId', '=', user.id);
   if (ids) query = query.where('id', 'in', ids);
   if (duplicateHashes) query = query.where('duplicateHash', 'in', duplicateHashes);
-  if (wakingBy) query = query.where('wakeOn', '<=', wakingBy);
+  // With the bare column PostgreSQL takes its index, and walks everyone's due requests each time.
+  if (wakingBy) query = query.where((row) => row(row.fn('lower', ['wakeOn']), '<=', wakingBy));
   const rows = await query.execute();
   return rows
     .map((row) => ({
