@@ -187,6 +187,14 @@ describe('a follow-up', () => {
     expect((await user.get(`${path}/events/${request.timeline[0].id}/pdf`)).status).toBe(404);
   });
 
+  it('is not dated before the reply that it argues with', async () => {
+    const request = await recordReply(user, await sent(), 'refused', { repliedAt: '2027-03-20' });
+    const mark = (day) =>
+      user.post(`/requests/${request.id}/follow-ups`, { kind: 'refusal', sentAt: day });
+    expect((await mark('2027-03-19')).body.fields.sentAt).toContain('20 March 2027');
+    expect((await mark('2027-03-20')).body.followedUpAt).toBe('2027-03-20');
+  });
+
   it('asks for what the checklist found missing', async () => {
     const request = await recordReply(user, await sent(), 'answered');
     expect(

@@ -110,7 +110,10 @@ export function followUpEvent(
   { kind, note, language = detail.language, sentAt, channel }: FollowUp,
 ): Extract<RequestEvent, { type: 'follow_up' }> {
   if (!followUpsFor(detail).includes(kind)) throw new Failure(409, 'step_not_allowed');
-  const day = dayOf(step, 'sentAt', sentAt, detail.sentAt);
+  // Not before the reply that it argues with. An extension's day may be only that of recording.
+  const { lastReply } = detail;
+  const argues = lastReply && kind !== 'silence' && lastReply.kind !== 'extension';
+  const day = dayOf(step, 'sentAt', sentAt, argues ? lastReply.day : detail.sentAt);
   const facts = followUpFacts(detail, { kind, date: day, note });
   const sender = senderOf(step.user.profile);
   return {
