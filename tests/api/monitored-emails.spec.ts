@@ -2,9 +2,10 @@ import { expect, test } from 'vitest';
 import { MINUTE } from '../../src/utils/instant.ts';
 import { findUser } from '../../src/services/server/account/user.ts';
 import { monitorOwnAddress } from '../../src/services/server/leaks/monitored-emails.service.ts';
+import { mailedToken } from '../support/account.ts';
 import { useServer } from '../support/api.ts';
-import { ok } from '../support/client.ts';
-import { check, lastCodeFor } from '../support/leaks.ts';
+import { ok, PASSWORD } from '../support/client.ts';
+import { check, giveLeaks, lastCodeFor, startWithStandIn } from '../support/leaks.ts';
 
 const server = useServer();
 const add = (user, email, headers) => user.post('/monitored-emails', { email }, headers);
@@ -50,6 +51,24 @@ test.for([true, false])('a former own address stays if it was verified: %s', asy
   await ctx.db.asUser(user.id, (trx) => monitorOwnAddress(ctx, trx, moved));
   const emails = (await list(user)).map(({ email }) => email);
   expect(emails).toEqual(verified ? [user.email, 'new@example.com'] : ['new@example.com']);
+});
+
+test('a change of address waits for room, where the former one has leaks', async (context) => {
+  const { server, standIn, user } = await startWithStandIn(context);
+  await server.verify(user);
+  const hits = await giveLeaks(server, standIn, user, [{ name: 'Example' }]);
+  const [extra] = await Promise.all(
+    [...'abcde'].map((name) => ok(add(user, `${name}@example.com`))),
+  );
+  await ok(user.post('/users/me/email', { email: 'new@example.com', password: PASSWORD }));
+  const token = await mailedToken(server, 'new@example.com', 'verify-email');
+  const confirm = () => server.anonymous.post('/auth/verify-email', { token });
+
+  expect((await confirm()).body.message).toContain('up to 5 extra addresses. Remove one first');
+  await ok(user.delete(`/monitored-emails/${extra.id}`));
+  await ok(confirm());
+  expect((await ok(user.get('/users/me'))).email).toBe('new@example.com');
+  expect(await ok(user.get('/leak-hits'))).toEqual(hits);
 });
 
 test('five extra addresses fit, also under parallel calls', async () => {

@@ -24,6 +24,7 @@ export function listMonitoredEmails({ db }: Core, user: User): Promise<Monitored
 /**
  * Follows the account's address: call it with the user as they are after sign-up, verification or
  * a change of address. The former address stays as an extra one if it was verified and has room.
+ * Its leaks are never dropped unasked: without room for them, the change is refused.
  */
 export async function monitorOwnAddress(core: Core, trx: Trx, user: User): Promise<void> {
   const { email } = user.profile;
@@ -36,7 +37,11 @@ export async function monitorOwnAddress(core: Core, trx: Trx, user: User): Promi
   const current = addresses.find(({ own }) => own);
   if (current && user.emailVerified) await markVerified(trx, current.id);
   const former = addresses.find((address) => !address.own && address.email === ownAddress);
-  if (former && (!former.verified || isOverfull(addresses))) await deleteAddress(trx, former.id);
+  if (!former || (former.verified && !isOverfull(addresses))) return;
+  if (former.leakCount > 0) {
+    throw new Failure(409, 'too_many_monitored', { values: { max: MAX_EXTRA_EMAILS } });
+  }
+  await deleteAddress(trx, former.id);
 }
 
 export function addMonitoredEmail(
