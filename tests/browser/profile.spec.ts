@@ -82,6 +82,7 @@ test('two-step sign-in is turned on, and a recovery code signs in', async ({
   await button(front, 'Sign out').click();
   await expect(front.getByText('You are signed out')).toBeVisible();
   await enter(front, user.email);
+  await expect(front.getByLabel('Code')).toBeFocused();
   await front.getByLabel('Code').fill(recoveryCode.toLowerCase());
   await button(front, 'Sign in').click();
   await expect(page).toHaveURL(/\/requests$/);

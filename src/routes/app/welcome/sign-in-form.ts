@@ -1,4 +1,13 @@
-import { Component, effect, inject, input, output, signal, untracked } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  effect,
+  inject,
+  input,
+  output,
+  signal,
+  untracked,
+} from '@angular/core';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { isApiError } from '../../../services/app/api/api-error.ts';
@@ -62,6 +71,9 @@ export class SignInForm {
     effect(() => {
       this.creating();
       untracked(() => this.form.reset(this.form.model()));
+    });
+    afterRenderEffect(() => {
+      if (this.needsCode()) untracked(() => this.form.fields.code().focusBoundControl());
     });
     // The address survives a reload. The password is never stored.
     effect(() => {
