@@ -5,6 +5,7 @@ import { findUser, todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
 import type { Trx } from '../database/database.ts';
 import { Failure } from '../failure.ts';
+import { inTurns } from '../jobs/in-turns.ts';
 import { DAILY, type Job } from '../jobs/job.ts';
 import { readComplaints, reminderDay, remindersDueBy, saveComplaint } from './complaints.store.ts';
 import { currentComplaint } from './current-complaint.ts';
@@ -37,8 +38,8 @@ async function sendReminders(ctx: Context, stopping: AbortSignal): Promise<numbe
   const { db } = ctx;
   const latestDayAnywhere = addDays(dayAt(ctx.now(), 'UTC'), 1);
   let sent = 0;
-  for (const { id, userId, remindAt } of await remindersDueBy(db.sql, latestDayAnywhere)) {
-    if (stopping.aborted) break;
+  const due = remindersDueBy(db.sql, latestDayAnywhere);
+  for await (const { id, userId, remindAt } of inTurns(due, stopping)) {
     const user = await findUser(ctx, db.sql, userId);
     if (!user || !remindAt || remindAt > todayOf(ctx, user)) continue;
     try {

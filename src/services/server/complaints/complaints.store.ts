@@ -5,6 +5,7 @@ import { complaintProgress } from '../../../shared/rules/complaint-steps.ts';
 import type { Day } from '../../../utils/day.ts';
 import type { User } from '../account/user.ts';
 import type { Sql, Trx } from '../database/database.ts';
+import { pagesOf } from '../database/pages.ts';
 import { found } from '../failure.ts';
 
 interface Sealed extends ComplaintContent {
@@ -86,13 +87,13 @@ export async function deleteComplaintRow(trx: Trx, id: string): Promise<void> {
   await trx.deleteFrom('complaints').where('id', '=', id).execute();
 }
 
-export function remindersDueBy(
+export async function* remindersDueBy(
   sql: Sql,
   day: Day,
-): Promise<{ id: string; userId: string; remindAt: Day | null }[]> {
-  return sql
+): AsyncGenerator<{ id: string; userId: string; remindAt: Day | null }> {
+  const due = sql
     .selectFrom('complaints')
     .select(['id', 'userId', 'remindAt'])
-    .where('remindAt', '<=', day)
-    .execute();
+    .where('remindAt', '<=', day);
+  for await (const rows of pagesOf(sql, due, ['remindAt', 'id'])) yield* rows;
 }
