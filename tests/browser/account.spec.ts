@@ -155,6 +155,7 @@ test.describe('with the operator’s details', () => {
     await page.goto('/welcome');
     await front.getByRole('link', { name: 'Privacy notice' }).click();
     await expect(front.getByText('after 180 days without use')).toBeVisible();
+    await expect(front.getByText('in our backups for at most 30 days')).toBeVisible();
     await expect(front.getByText('XposedOrNot receives the address')).toBeVisible();
     await expectAccessible(page);
     await page.goto('/imprint');
