@@ -28,16 +28,19 @@ function hasAnswered({ status, repliedAt }: Request): boolean {
 }
 
 function fits(request: Request, kind: FollowUpKind): boolean {
-  const { type, lastReply, missing } = request;
+  const { type, status, lastReply, missing } = request;
   if (kind === 'silence') return !hasAnswered(request);
   if (!lastReply) return false;
   switch (kind) {
     case 'late_extension':
       return lastReply.late;
     case 'incomplete':
-      return lastReply.kind === 'partial' || Boolean(missing?.length);
+      return (
+        ['partial', 'answered'].some((one) => one === status || one === lastReply.kind) ||
+        Boolean(missing?.length)
+      );
     case 'refusal':
-      return lastReply.kind === 'refused';
+      return lastReply.kind === 'refused' || status === 'refused';
     case 'more_time':
       return lastReply.reason === kind || (request.extended && !hasAnswered(request));
     // These two argue from the right to a copy.
@@ -49,10 +52,14 @@ function fits(request: Request, kind: FollowUpKind): boolean {
   }
 }
 
-function bestFollowUp({ lastReply, missing }: Request): FollowUpKind {
+function bestFollowUp(request: Request): FollowUpKind {
+  const { lastReply, missing, followedUpAt, identityAskedAt } = request;
   if (missing?.length) return 'incomplete';
   if (!lastReply) return 'silence';
   if (lastReply.late) return 'late_extension';
+  // A query that the user has dealt with leaves only the company's silence.
+  const isSettled = lastReply.kind === 'id_requested' && identityAskedAt === null;
+  if (isSettled || (followedUpAt !== null && !hasAnswered(request))) return 'silence';
   return lastReply.reason ?? ANSWER_TO_REPLY[lastReply.kind] ?? 'silence';
 }
 

@@ -44,7 +44,7 @@ function whileUnanswered(request: Request, deadline: Day, today: Day): NextStep 
   if (followedUpAt !== null && followedUpAt > deadline) {
     return afterFollowUp(request, followedUpAt, today);
   }
-  return { kind: 'follow_up', followUp: lastReply?.late ? 'late_extension' : 'silence' };
+  return followUp(request);
 }
 
 /** The one best thing to do now. A follow-up comes before a complaint, but is never required. */
