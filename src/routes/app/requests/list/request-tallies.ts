@@ -49,9 +49,12 @@ const TONES: Record<Tally, Tone> = { waiting: 'info', answered: 'success', overd
     .bar span {
       background: var(--tone);
     }
+    .cluster {
+      gap: 0;
+    }
     button {
       min-width: fit-content;
-      padding: 6px 4px;
+      padding: 6px 2px;
       border-radius: var(--radius-small);
     }
     button:is(:active, [aria-pressed='true']) {
