@@ -2,7 +2,7 @@
   @if (started() && request(); as request) {
     <div class="card stack">
       <app-company-label
-        [name]="request.brand ?? request.companyName"
+        [name]="displayName(request)"
         [detail]="'requests.type.' + request.type | transloco"
       />
       <dl class="facts" style="grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr))">

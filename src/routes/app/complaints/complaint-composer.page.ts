@@ -9,6 +9,7 @@ import { requestPath, RequestsState } from '../../../services/app/requests/reque
 import { complaintFacts } from '../../../shared/rules/complaint-facts.ts';
 import { lastDayToFile } from '../../../shared/rules/complaint-grounds.ts';
 import { canEscalate } from '../../../shared/rules/request-moves.ts';
+import { displayName } from '../../../shared/rules/request-overview.ts';
 import { CompanyLabel } from '../components/company-label.ts';
 import { DayPipe } from '../components/day.pipe.ts';
 import { FormError } from '../components/form-error.ts';
@@ -56,6 +57,7 @@ export class ComplaintComposerPage {
   });
 
   protected readonly back = requestPath(this.#requestId);
+  protected readonly displayName = displayName;
   protected readonly request = this.#request.value;
   protected readonly composer = new ComposerForm(this.#requestId, () => this.request()?.type);
   protected readonly form = this.composer.form;

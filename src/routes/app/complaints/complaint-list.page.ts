@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { flagOutline } from 'ionicons/icons';
 import { ComplaintsState } from '../../../services/app/complaints/complaints.state.ts';
+import { displayName } from '../../../shared/rules/request-overview.ts';
 import { CompanyLabel } from '../components/company-label.ts';
 import { DayPipe } from '../components/day.pipe.ts';
 import { EmptyState } from '../components/empty-state.ts';
@@ -24,10 +25,7 @@ import { ComplaintBadge } from './complaint-badge.ts';
         <div class="rows">
           @for (item of list.value(); track item.id) {
             <a class="row" [routerLink]="item.id">
-              <app-company-label
-                [name]="item.brand ?? item.companyName"
-                [detail]="item.authority.name"
-              >
+              <app-company-label [name]="displayName(item)" [detail]="item.authority.name">
                 <app-complaint-badge [complaint]="item" />
                 @if (item.fileBy) {
                   <span class="small">{{
@@ -44,5 +42,6 @@ import { ComplaintBadge } from './complaint-badge.ts';
 })
 export class ComplaintListPage {
   protected readonly list = inject(ComplaintsState).list;
+  protected readonly displayName = displayName;
   protected readonly icon = flagOutline;
 }

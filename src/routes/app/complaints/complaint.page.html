@@ -11,10 +11,7 @@
   }
   @if (complaint) {
     <div #top class="card stack tight">
-      <app-company-label
-        [name]="complaint.brand ?? complaint.companyName"
-        [detail]="complaint.authority.name"
-      />
+      <app-company-label [name]="displayName(complaint)" [detail]="complaint.authority.name" />
       <app-complaint-badge [complaint]="complaint" />
       @if (complaint.caseNumber; as number) {
         <p>{{ 'complaints.case' | transloco: { number } }}</p>

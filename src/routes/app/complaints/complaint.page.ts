@@ -18,6 +18,7 @@ import {
 } from '../../../shared/contracts/complaints.contract.ts';
 import type { Channel } from '../../../shared/rules/channels.ts';
 import type { ComplaintStepKind } from '../../../shared/rules/complaint-steps.ts';
+import { displayName } from '../../../shared/rules/request-overview.ts';
 import { Attachments } from '../attachments/attachments.ts';
 import { CompanyLabel } from '../components/company-label.ts';
 import { DayPipe } from '../components/day.pipe.ts';
@@ -73,6 +74,7 @@ export class ComplaintPage {
   private readonly top = viewChild<ElementRef<HTMLElement>>('top');
 
   protected readonly query = this.#complaints.one(this.#id);
+  protected readonly displayName = displayName;
   protected readonly building = this.#sender.building;
   protected readonly outgoing = computed(() => {
     const complaint = this.query.value();

@@ -8,18 +8,18 @@ import { contactOf, EMPTY_MODEL } from '../../../services/app/requests/compositi
 import { newRequestSchema } from '../../../shared/contracts/request-drafts.contract.ts';
 import type { Addressee } from '../../../shared/discovery/addressees.ts';
 import { IdentifierFields } from '../requests/composer/identifier-fields.ts';
-import { ContactFields } from './contact-fields.ts';
+import { MissingAddress } from './missing-address.ts';
 
 const { identifiers, contact } = newRequestSchema.shape;
 
 /** How one company knows the user, and its address where the directory has none. */
 @Component({
   selector: 'app-addressee-form',
-  imports: [ContactFields, IdentifierFields, IonButton, TranslocoPipe],
+  imports: [MissingAddress, IdentifierFields, IonButton, TranslocoPipe],
   template: `
     <form class="card stack" novalidate (submit)="$event.preventDefault(); save()">
       @if (!addressee().company.channel) {
-        <app-contact-fields
+        <app-missing-address
           [domain]="addressee().company.domain"
           [email]="form.fields.contact.email"
           [formUrl]="form.fields.contact.formUrl"

@@ -1,31 +1,22 @@
-import { Component, inject, input } from '@angular/core';
+import { Component, input } from '@angular/core';
 import type { FieldTree } from '@angular/forms/signals';
 import { TranslocoPipe } from '@jsverse/transloco';
-import { DeviceBrowser } from '../../../services/app/device/browser.ts';
 import { TextField } from '../components/text-field.ts';
+import { NoAddressNote } from '../requests/no-address-note.ts';
 
-/** Asks for the address of a company that has none, and leads to the site that should name it. */
+/** Asks for the address of a company that has none. */
 @Component({
-  selector: 'app-contact-fields',
-  imports: [TextField, TranslocoPipe],
+  selector: 'app-missing-address',
+  imports: [NoAddressNote, TextField, TranslocoPipe],
   host: { class: 'stack' },
   template: `
-    <div>
-      <p class="small">{{ 'composer.unreachable' | transloco }}</p>
-      @if (domain()) {
-        <button type="button" class="link" (click)="browser.open('https://' + domain())">
-          {{ domain() }}
-        </button>
-      }
-    </div>
+    <app-no-address-note class="small" [domain]="domain()" />
     <app-text-field kind="email" [field]="email()" [label]="'contact.email' | transloco" />
     <app-text-field kind="url" [field]="formUrl()" [label]="'contact.formUrl' | transloco" />
   `,
 })
-export class ContactFields {
+export class MissingAddress {
   readonly domain = input.required<string>();
   readonly email = input.required<FieldTree<string>>();
   readonly formUrl = input.required<FieldTree<string>>();
-
-  protected readonly browser = inject(DeviceBrowser);
 }

@@ -27,7 +27,7 @@
           @let kind = line().value().kind;
           <app-text-field
             [field]="line.value"
-            [kind]="fieldKinds[kind] ?? 'text'"
+            [kind]="fieldKinds[kind]"
             [label]="'companies.identifier.' + kind | transloco"
           />
         }

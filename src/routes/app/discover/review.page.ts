@@ -13,6 +13,7 @@ import { FormError } from '../components/form-error.ts';
 import { Page } from '../components/page.ts';
 import { TextField } from '../components/text-field.ts';
 import { DemandFields } from '../requests/composer/demand-fields.ts';
+import { FIELD_KINDS } from '../requests/composer/identifier-fields.ts';
 import { AddresseeList } from './addressee-list.ts';
 
 @Component({
@@ -36,10 +37,7 @@ export class ReviewPage {
   protected readonly nav = inject(NavController);
   protected readonly selection = inject(Selection);
   protected readonly emptyIcon = compassOutline;
-  protected readonly fieldKinds: Record<string, 'multiline' | 'date' | undefined> = {
-    address: 'multiline',
-    birthdate: 'date',
-  };
+  protected readonly fieldKinds = FIELD_KINDS;
   protected readonly composer = new BatchComposer();
   protected readonly form = this.composer.form;
   protected readonly list = viewChild(AddresseeList);

@@ -8,15 +8,15 @@ import { customCompanySchema } from '../../../shared/contracts/companies.contrac
 import type { Candidate } from '../../../shared/discovery/candidates.ts';
 import { FormError } from '../components/form-error.ts';
 import { TextField } from '../components/text-field.ts';
-import { ContactFields } from './contact-fields.ts';
+import { MissingAddress } from './missing-address.ts';
 
 /** Makes a company of an unknown site. It keeps nothing, as the site is not ticked yet. */
 @Component({
   selector: 'app-site-form',
-  imports: [ContactFields, FormError, IonButton, TextField, TranslocoPipe],
+  imports: [MissingAddress, FormError, IonButton, TextField, TranslocoPipe],
   template: `
     <form class="card stack" novalidate (submit)="$event.preventDefault(); add()">
-      <app-contact-fields
+      <app-missing-address
         [domain]="site().name"
         [email]="form.fields.privacyEmail"
         [formUrl]="form.fields.formUrl"

@@ -19,12 +19,7 @@
     }
     @if (unreachable()) {
       <app-notice>
-        {{ 'composer.unreachable' | transloco }}
-        @if (recipient.domain; as domain) {
-          <button type="button" class="link" (click)="browser.open('https://' + domain)">
-            {{ domain }}
-          </button>
-        }
+        <app-no-address-note [domain]="recipient.domain" />
       </app-notice>
     }
 

@@ -4,7 +4,6 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../../services/app/account/account.state.ts';
 import { CompaniesState } from '../../../../services/app/companies/companies.state.ts';
-import { DeviceBrowser } from '../../../../services/app/device/browser.ts';
 import { DeviceStorage } from '../../../../services/app/device/storage.ts';
 import { LeaksState } from '../../../../services/app/leaks/leaks.state.ts';
 import { LetterSender } from '../../../../services/app/letters/letter-sender.ts';
@@ -29,6 +28,7 @@ import { routeParam } from '../../components/route-param.ts';
 import { TextField } from '../../components/text-field.ts';
 import { ContactFields } from '../contact-fields.ts';
 import { LetterSection } from '../letter-section.ts';
+import { NoAddressNote } from '../no-address-note.ts';
 import { DemandFields } from './demand-fields.ts';
 import { IdentifierFields } from './identifier-fields.ts';
 
@@ -44,6 +44,7 @@ import { IdentifierFields } from './identifier-fields.ts';
     IonButton,
     LetterPreview,
     LetterSection,
+    NoAddressNote,
     Notice,
     Page,
     TextField,
@@ -68,7 +69,6 @@ export class ComposerPage {
     leak: routeParam('leak'),
   };
 
-  protected readonly browser = inject(DeviceBrowser);
   protected readonly destinationOf = destinationOf;
   protected readonly draftId = routeParam('id');
   readonly #draft = this.#requests.one(this.draftId);

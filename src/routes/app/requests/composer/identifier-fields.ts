@@ -9,7 +9,7 @@ import { FieldNotes } from '../../components/field-notes.ts';
 import { Field } from '../../components/field.ts';
 import { TextField } from '../../components/text-field.ts';
 
-const FIELD_KINDS = {
+export const FIELD_KINDS = {
   email: 'email',
   address: 'multiline',
   birthdate: 'date',
