@@ -1,7 +1,7 @@
 import { expect } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
 import { press, test } from '../support/discover.ts';
-import { draftRequest, sentRequest } from '../support/requests.ts';
+import { draftRequest, recordReply, sentRequest } from '../support/requests.ts';
 
 const stored = (user, { id }) => ok(user.get(`/requests/${id}`));
 
@@ -49,6 +49,20 @@ test('the date of a reply is in sight when it is saved', async ({ user, openAs, 
   await openAs(user, `/requests/${(await sentRequest(user)).id}/reply`);
   await front.getByRole('radio', { name: 'They answered', exact: true }).check();
   await expect(front.getByLabel('Date of the reply')).toBeInViewport({ ratio: 1 });
+});
+
+test('a follow-up suits a reply that was recorded elsewhere', async ({
+  page,
+  user,
+  openAs,
+  front,
+}) => {
+  const request = await sentRequest(user);
+  await openAs(user, `/requests/${request.id}/follow-up`);
+  await expect(front.getByLabel('What is it about?')).toHaveValue('silence');
+  await recordReply(user, request, 'fee_requested');
+  await page.reload();
+  await expect(front.getByLabel('What is it about?')).toHaveValue('fee');
 });
 
 for (const [step, create] of [

@@ -1,4 +1,4 @@
-import { Component, computed, inject } from '@angular/core';
+import { Component, computed, effect, inject } from '@angular/core';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { Form } from '../../../../services/app/form.ts';
 import { letterTextsIn } from '../../../../services/app/letters/letter-texts.ts';
@@ -97,7 +97,11 @@ export class FollowUpPage extends RequestScreen {
         channel: channel ?? '',
       });
       this.form.model.update((kept) => ({ ...kept, ...sendingDay(this.#today, kept) }));
-      if (!this.chosen()) this.form.fields.kind().value.set(kind);
+    });
+    // The device's copy of the request, or the kept form, may be older than the last reply.
+    effect(() => {
+      const [best] = this.#fitting();
+      if (best && !this.chosen()) this.form.fields.kind().value.set(best);
     });
   }
 
