@@ -3,7 +3,7 @@ import { failsAs } from './errors.ts';
 import { emailSchema, idSchema, instantSchema, line, paragraphs, webUrlSchema } from './fields.ts';
 
 export const MIN_QUERY_LENGTH = 2;
-export const MAX_COMPANIES_PER_LOOKUP = 1000;
+const MAX_COMPANIES_PER_LOOKUP = 1000;
 
 export const COMPANY_CHANNELS = ['email', 'form', 'post'] as const;
 export const COMPANY_QUALITIES = ['tested', 'verified', 'imported', 'scraped'] as const;
@@ -82,7 +82,7 @@ export function blankOr<Value>(
   return z.optional(z.pipe(z.transform(blankToNull), z.nullable(schema)));
 }
 
-export const customCompanyFields = {
+const customCompanyFields = {
   name: line(2, 200),
   privacyEmail: blankOr(emailSchema),
   formUrl: blankOr(webUrlSchema),
