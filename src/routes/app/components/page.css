@@ -38,11 +38,18 @@ ion-back-button {
   padding-block: 4px calc(24px + var(--page-inset-bottom, var(--ion-safe-area-bottom)));
 }
 footer {
+  position: relative;
   max-height: 45%;
   padding-block: 12px calc(12px + var(--page-inset-bottom, var(--ion-safe-area-bottom)));
   overflow-y: auto;
   border-top: 1px solid var(--line);
   background: var(--ground);
+}
+footer.shielded::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 2;
 }
 footer:has(> :empty) {
   display: none;

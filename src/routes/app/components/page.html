@@ -39,6 +39,7 @@
   </div>
 </ion-content>
 
-<footer>
+<!-- eslint-disable-next-line @angular-eslint/template/click-events-have-key-events, @angular-eslint/template/interactive-supports-focus -- it only watches the buttons inside -->
+<footer [class.shielded]="justTapped()" (click)="noteTap($event)">
   <div class="column stack tight"><ng-content select="[footer]" /></div>
 </footer>

@@ -25,6 +25,11 @@ import { DeviceNetwork } from '../../../services/app/device/network.ts';
 import { EmptyState } from './empty-state.ts';
 import { Notice } from './notice.ts';
 
+const DOUBLE_TAP_MS = 500;
+
+/** Shared, as the second half of a double tap may land on the next screen's button. */
+const justTapped = signal(false);
+
 /**
  * The frame of every screen. It loads `data` whenever the screen is shown, resumed, pulled or back
  * online, and draws the loading, error and offline states. Slots: `[actions]`, `[top]`, `[footer]`.
@@ -64,6 +69,7 @@ export class Page {
   protected readonly pullable = computed(
     () => this.data().length > 0 && this.missing().length === 0,
   );
+  protected readonly justTapped = justTapped;
   protected readonly failureIcon = cloudOfflineOutline;
 
   constructor() {
@@ -87,6 +93,12 @@ export class Page {
   protected async refresh(refresher?: { complete(): Promise<void> }): Promise<void> {
     await Promise.all(this.data().map((query) => query.refresh()));
     await refresher?.complete();
+  }
+
+  protected noteTap({ target }: Event): void {
+    if (!(target as Element).closest('ion-button')) return;
+    justTapped.set(true);
+    setTimeout(() => justTapped.set(false), DOUBLE_TAP_MS);
   }
 
   /** Ionic keeps visited screens in the document, and tells the screen's own element. */

@@ -32,7 +32,5 @@ export class SendFooter {
   readonly marked = output();
 
   protected readonly sender = inject(LetterSender);
-  protected readonly offered = computed(() =>
-    this.sender.lastHandOver(this.outgoing()) ? undefined : this.outgoing().channels[0],
-  );
+  protected readonly offered = computed(() => this.sender.offeredWay(this.outgoing()));
 }

@@ -7,9 +7,6 @@ import { RequestPapers } from '../requests/request-papers.ts';
 import { RequestsState } from '../requests/requests.state.ts';
 import { SendQueue } from './send-queue.ts';
 
-/** The second half of a double tap must not mark the next letter too. */
-const DOUBLE_TAP_MS = 600;
-
 /** Works through the queue, one letter at a time. */
 export class QueueRunner {
   readonly #papers = inject(RequestPapers);
@@ -48,7 +45,6 @@ export class QueueRunner {
     try {
       await this.#mark();
       await this.#openCurrent();
-      await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       this.error.set(error.message);
