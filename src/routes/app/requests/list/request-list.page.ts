@@ -23,7 +23,7 @@ import { AccountState } from '../../../../services/app/account/account.state.ts'
 import { SendQueue } from '../../../../services/app/discover/send-queue.ts';
 import { RequestsState } from '../../../../services/app/requests/requests.state.ts';
 import type { RequestItem } from '../../../../shared/contracts/requests.contract.ts';
-import { canEscalate } from '../../../../shared/rules/request-moves.ts';
+import { isRunning } from '../../../../shared/rules/request-moves.ts';
 import { byUrgency, isIn, type Tally } from '../../../../shared/rules/request-overview.ts';
 import { termOf, wordsOf } from '../../../../utils/words.ts';
 import { EmptyState } from '../../components/empty-state.ts';
@@ -97,9 +97,7 @@ export class RequestListPage {
   );
   protected readonly hasSent = computed(() => this.#sorted().some(({ sentAt }) => sentAt));
   protected readonly mayHaveComplaints = computed(() =>
-    this.#sorted().some(
-      (request) => canEscalate(request) || ['escalated', 'closed'].includes(request.status),
-    ),
+    this.#sorted().some(({ status }) => status !== 'draft' && !isRunning(status)),
   );
   protected readonly groups = computed(() => {
     const totals = Map.groupBy(this.#matching(), ({ status }) => status);
