@@ -37,6 +37,10 @@ export function formatDay(language: string, day: Day, style: 'long' | 'medium' =
   return language === 'fr' ? text.replace(/^1(?=\s)/, '1er') : text;
 }
 
+const displayNames = memoize((language: string) =>
+  memoize((type: 'language' | 'region') => new Intl.DisplayNames(localeOf(language), { type })),
+);
+
 export function nameOf(language: string, type: 'language' | 'region', code: string): string {
-  return new Intl.DisplayNames(localeOf(language), { type }).of(code) ?? code;
+  return displayNames(language)(type).of(code) ?? code;
 }

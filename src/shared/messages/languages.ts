@@ -1,7 +1,9 @@
 import languages from './languages.json' with { type: 'json' };
 
 export const DEFAULT_LANGUAGE = 'en';
-export const INTERFACE_LANGUAGES: readonly string[] = languages;
+/** Each with its own name for itself, in the order in which they are offered. */
+export const LANGUAGE_NAMES: [code: string, name: string][] = Object.entries(languages);
+export const INTERFACE_LANGUAGES: readonly string[] = Object.keys(languages);
 
 /** The first of the wishes (`de-AT`, `fr;q=0.8`) that the interface speaks. */
 export function interfaceLanguageFor(wishes: readonly string[]): string {
