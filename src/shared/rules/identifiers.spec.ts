@@ -35,6 +35,14 @@ test("the addresses of a leak replace the account's", () => {
   expect(withEmails(start, [])).toEqual(start);
 });
 
+test('a saved address is edited as an address', () => {
+  expect(['anna@example.com', 'anna', ''].map((value) => freeIdentifier(value).kind)).toEqual([
+    'email',
+    'other',
+    'other',
+  ]);
+});
+
 test('what the user types stays as it is', async () => {
   await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) => {

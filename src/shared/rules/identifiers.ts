@@ -1,6 +1,6 @@
 import { formatDay } from '../../utils/format.ts';
 import type { IdentifierKind, NeededIdentifier } from '../contracts/companies.contract.ts';
-import { daySchema } from '../contracts/fields.ts';
+import { daySchema, emailSchema } from '../contracts/fields.ts';
 import { textOf, type LetterTexts } from '../letters/letter-texts.ts';
 
 /** One line of "how they know you". */
@@ -12,7 +12,8 @@ export interface Identifier extends NeededIdentifier {
 export const PERSONAL_KINDS = ['address', 'birthdate', 'phone'] as const;
 
 export function freeIdentifier(value: string): Identifier {
-  return { kind: 'other', label: null, required: false, value };
+  const kind = emailSchema.safeParse(value).success ? 'email' : 'other';
+  return { kind, label: null, required: false, value };
 }
 
 /** The user's address and what the company needs. What it merely accepts starts empty. */
