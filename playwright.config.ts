@@ -6,6 +6,8 @@ export default defineConfig<{ platform: string }>({
   testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: true,
+  // A test that passes only on the second try is reported as flaky.
+  retries: process.env['CI'] ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
