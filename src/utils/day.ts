@@ -1,11 +1,7 @@
-import { fromDate, parseDate, toCalendarDate } from '@internationalized/date';
+import { parseDate } from '@internationalized/date';
 
 /** A calendar day, such as `2027-01-31`. Days compare as strings. */
 export type Day = string;
-
-export function dayAt(instant: Date, timeZone: string): Day {
-  return toCalendarDate(fromDate(instant, timeZone)).toString();
-}
 
 export function addDays(day: Day, days: number): Day {
   return parseDate(day).add({ days }).toString();

@@ -1,4 +1,5 @@
-import { addDays, dayAt } from '../../src/utils/day.ts';
+import { dayAt } from '../../src/utils/day-at.ts';
+import { addDays } from '../../src/utils/day.ts';
 import { attach } from '../support/attachments.ts';
 import { addClaim, EXTERNAL, joinClaim } from '../support/claims.ts';
 import { ok } from '../support/client.ts';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addMonths, dayAt } from '../../src/utils/day.ts';
+import { dayAt } from '../../src/utils/day-at.ts';
+import { addMonths } from '../../src/utils/day.ts';
 import { ok } from './client.ts';
 
 export function customCompany(user, fields) {

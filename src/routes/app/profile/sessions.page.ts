@@ -4,7 +4,8 @@ import { TranslocoPipe } from '@jsverse/transloco';
 import { AccountState } from '../../../services/app/account/account.state.ts';
 import { SecurityState } from '../../../services/app/account/security.state.ts';
 import { Feedback } from '../../../services/app/feedback.ts';
-import { dayAt, type Day } from '../../../utils/day.ts';
+import { dayAt } from '../../../utils/day-at.ts';
+import type { Day } from '../../../utils/day.ts';
 import { DayPipe } from '../components/day.pipe.ts';
 import { Page } from '../components/page.ts';
 

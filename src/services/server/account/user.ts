@@ -1,6 +1,7 @@
 import type { Profile } from '../../../shared/contracts/users.contract.ts';
 import type { Country } from '../../../shared/rules/countries.ts';
-import { dayAt, type Day } from '../../../utils/day.ts';
+import { dayAt } from '../../../utils/day-at.ts';
+import type { Day } from '../../../utils/day.ts';
 import type { Core } from '../core.ts';
 import type { UsersTable } from '../database/core.tables.ts';
 import type { Sql } from '../database/database.ts';

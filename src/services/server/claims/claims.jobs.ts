@@ -1,5 +1,6 @@
 import { reminderDays, standingOf } from '../../../shared/rules/participation-steps.ts';
-import { addDays, dayAt, startOfDay } from '../../../utils/day.ts';
+import { dayAt } from '../../../utils/day-at.ts';
+import { addDays, startOfDay } from '../../../utils/day.ts';
 import { after, HOUR } from '../../../utils/instant.ts';
 import { todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';

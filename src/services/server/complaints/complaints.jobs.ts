@@ -1,5 +1,6 @@
 import { lastDayToFile } from '../../../shared/rules/complaint-grounds.ts';
-import { addDays, dayAt } from '../../../utils/day.ts';
+import { dayAt } from '../../../utils/day-at.ts';
+import { addDays } from '../../../utils/day.ts';
 import { formatDay } from '../../../utils/format.ts';
 import { findUser, todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';

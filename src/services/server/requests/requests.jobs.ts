@@ -1,5 +1,6 @@
 import { remindersFor, type Reminder } from '../../../shared/rules/reminders.ts';
-import { dayAt, type Day } from '../../../utils/day.ts';
+import { dayAt } from '../../../utils/day-at.ts';
+import type { Day } from '../../../utils/day.ts';
 import { findUser, todayOf, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
 import type { Trx } from '../database/database.ts';
