@@ -1,9 +1,23 @@
 import fastifyStatic from '@fastify/static';
+import type { FastifyReply } from 'fastify';
 import { Failure } from '../../../services/server/failure.ts';
 import { packagePath } from '../../../services/server/paths.ts';
+import { ENGLISH_FIRST } from '../../../shared/messages/english-first.ts';
+import { DEFAULT_LANGUAGE } from '../../../shared/messages/languages.ts';
 import type { Api } from './api.ts';
+import { languageOf } from './errors.ts';
 
 const HASHED_FILE = /(?:chunk|main|styles|worker)-[\w-]{8}\.(?:js|css)(?:\.br|\.gz)?$/;
+
+/** Lets the first screen's texts come beside the script, and not after it. English is in the script. */
+function preloadTexts(reply: FastifyReply): void {
+  const language = languageOf(reply.request);
+  if (language === DEFAULT_LANGUAGE) return;
+  const links = Object.keys(ENGLISH_FIRST).map(
+    (name) => `</messages/${language}/${name}.json>; rel=preload; as=fetch; crossorigin`,
+  );
+  reply.header('link', links.join(', '));
+}
 
 /** Serves the built app, and its shell for every address that is one of its screens. */
 export async function serveWebApp(http: Api): Promise<void> {
@@ -15,6 +29,7 @@ export async function serveWebApp(http: Api): Promise<void> {
     cacheControl: false,
     suppressWarning: true,
     setHeaders(reply, path) {
+      if (path.includes('index.html')) preloadTexts(reply);
       reply.header(
         'cache-control',
         HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
