@@ -6,11 +6,10 @@ import { COUNTRIES, REGIONS } from '../../src/shared/rules/countries.ts';
 import { useServer } from '../support/api.ts';
 import { ok } from '../support/client.ts';
 import { DESCRIPTION, draftComplaint } from '../support/complaints.ts';
-import { pdfText } from '../support/pdf-text.ts';
+import { pdfText, squeezed } from '../support/pdf-text.ts';
 import { overdueRequest } from '../support/requests.ts';
 
 const server = useServer();
-const squeezed = (text) => text.replace(/\s/g, '');
 
 it('lists 30 countries and the 16 German states, the federal authority last', async () => {
   const user = await server.signUp();

@@ -11,13 +11,11 @@ import { useServer } from '../support/api.ts';
 import { ok } from '../support/client.ts';
 import { addCompany } from '../support/companies.ts';
 import { filedComplaint } from '../support/complaints.ts';
-import { pdfText } from '../support/pdf-text.ts';
+import { pdfText, squeezed } from '../support/pdf-text.ts';
 import { draftRequest, overdueRequest } from '../support/requests.ts';
 
 const server = useServer();
 const monthsAgo = (months) => addMonths(dayAt(server.ctx.now(), 'UTC'), -months);
-// A line may break at a hyphen or a no-break space.
-const squeezed = (text) => text.replace(/\s/g, '');
 
 async function expectInPdf(letter) {
   const text = squeezed(await pdfText(await letterPdf(letter)));

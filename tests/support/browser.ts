@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { Phone } from '../stand-ins/bridge/phone.ts';
 import { watchPreflights } from '../stand-ins/bridge/preflights.ts';
 import { APP_ORIGIN } from '../stand-ins/bridge/web-view.ts';
+import { frontOf } from './locators.ts';
 import { startServer } from './server.ts';
 
 export { expect };
@@ -64,9 +65,7 @@ export const test = base.extend({
       await page.goto(path);
     }),
 
-  /** The screen in front: Ionic keeps the visited ones in the document. */
-  front: ({ page }, use) =>
-    use(page.locator('.ion-page:not(.ion-page-hidden):has(> app-page)').last()),
+  front: ({ page }, use) => use(frontOf(page)),
 
   /** Puts server and browser at the same instant. Call it before signing up. */
   travelTo: ({ page, server }, use) =>

@@ -8,3 +8,7 @@ export async function enter(front, email, password = PASSWORD, action = 'Sign in
   await front.getByLabel('Password', { exact: true }).fill(password);
   await button(front, action).click();
 }
+
+/** The screen in front: Ionic keeps the visited ones in the document. */
+export const frontOf = (page) =>
+  page.locator('.ion-page:not(.ion-page-hidden):has(> app-page)').last();

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { dayAt } from '../../src/utils/day-at.ts';
 import { addMonths } from '../../src/utils/day.ts';
 import { ok } from './client.ts';
+import { addCustomCompany } from './companies.ts';
 
 export function customCompany(user, fields) {
   const name = `Example ${randomUUID().slice(0, 8)} Ltd`;
-  return ok(user.post('/companies', { name, privacyEmail: 'privacy@example.com', ...fields }));
+  return addCustomCompany(user, { name, privacyEmail: 'privacy@example.com', ...fields });
 }
 
 /** An access request, to a new custom company unless `companyId` is given. */
