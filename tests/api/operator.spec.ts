@@ -1,10 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { Database } from '../../src/services/server/database/database.ts';
+import { migrate } from '../../src/services/server/database/migrate.ts';
 import { CLAIM_KIND } from '../../src/services/server/claims/claim-kind.ts';
 import { syncEntries } from '../../src/services/server/operator/import.service.ts';
 import { seed } from '../../src/services/server/seed.ts';
 import { useServer } from '../support/api.ts';
 import { addClaim, claimFields, importText } from '../support/claims.ts';
 import { ok } from '../support/client.ts';
+import { createStorage } from '../support/storage.ts';
 
 const server = useServer();
 const list = () => ok(server.admin.get('/admin/claims'));
@@ -30,6 +33,18 @@ describe('editing', () => {
     expect(log.map(({ action }) => action).sort()).toEqual(
       ['add', 'change', 'change', 'retire'].map((verb) => `claims.${verb}`),
     );
+  });
+
+  it('knows a renamed entry under both keys, and gives neither to another', async () => {
+    const [{ id }, other] = [await addClaim(server, { slug: 'first' }), await addClaim(server)];
+    await ok(server.admin.patch('/admin/claims/first', { slug: 'second' }));
+    for (const slug of ['first', 'second']) {
+      expect((await ok(server.admin.patch(`/admin/claims/${slug}`, {}))).id).toBe(id);
+      expect((await server.admin.post('/admin/claims', claimFields({ slug }))).status).toBe(409);
+      expect((await server.admin.patch(`/admin/claims/${other.id}`, { slug })).status).toBe(409);
+      expect((await server.admin.get(`/admin/participations?claimId=${slug}`)).status).toBe(200);
+    }
+    expect(await ok(importRows([claimFields({ slug: 'second' })]))).toMatchObject({ changed: 1 });
   });
 
   it('is external when it has a link', async () => {
@@ -136,6 +151,13 @@ describe('seeding', () => {
     expect(await list()).toEqual(before);
   });
 
+  it('goes on when a newer file has the key that the operator gave another entry', async () => {
+    const { key } = await ok(server.admin.patch('/admin/claims/at-noyb-crif', { slug: 'later' }));
+    const newer = [key, 'later'].map((slug) => claimFields({ slug }));
+    expect(await syncEntries(server.ctx, CLAIM_KIND, newer, 'seed')).toMatchObject({ added: 0 });
+    await seed(server.ctx);
+  });
+
   it('follows its file for the other entries', async () => {
     const newer = claimFields({ slug: 'nl-cuic-avast', title: 'Newer' });
     await syncEntries(server.ctx, CLAIM_KIND, [newer], 'seed');
@@ -144,6 +166,18 @@ describe('seeding', () => {
     await seed(server.ctx);
     expect((await entry('nl-cuic-odido')).retired).toBe(false);
   });
+});
+
+it('knows the entries that were renamed before their keys had an index', async () => {
+  const { env, remove } = await createStorage();
+  onTestFinished(remove);
+  await using db = new Database(env, server.ctx.log, 'command');
+  await migrate(db, '008-claims');
+  const fields = JSON.stringify({ companyName: 'Corp', title: 'New' });
+  const row = { id: 'id', key: 'corp: old', origin: 'operator', retired: 0, fields };
+  await db.sql.insertInto('claims').values(row).execute();
+  await migrate(db);
+  expect((await CLAIM_KIND.store.named(db.sql, ['corp: new'])).get('corp: new').id).toBe('id');
 });
 
 it('describes the fields of a claim in the OpenAPI document', async () => {

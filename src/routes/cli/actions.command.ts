@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { listAdminActions } from '../../services/server/operator/admin-log.ts';
-import { validated } from '../../services/server/operator/catalogue-entries.ts';
+import { validated } from '../../services/server/validated.ts';
 import { actionQuerySchema } from '../../shared/contracts/operator.contract.ts';
 import { withContext } from './run.ts';
 

@@ -27,6 +27,11 @@ export function invalidField(field: string, code: ErrorCode, values?: Values): F
   return new Failure(422, code, { values, fields: { [field]: { code, values } } });
 }
 
+/** The problem of each field, or the failure's own under an empty name. */
+export function problemsOf({ code, extras }: Failure): [field: string, problem: Problem][] {
+  return Object.entries(extras.fields ?? { '': { code, values: extras.values } });
+}
+
 export function found<Value>(value: Value | null | undefined): Value {
   if (value === undefined || value === null) throw new Failure(404, 'not_found');
   return value;

@@ -1,11 +1,12 @@
-import { seedClaims } from './claims/claims.seed.ts';
-import { seedCompanies } from './companies/companies.seed.ts';
-import { seedAuthorities } from './complaints/authorities.seed.ts';
-import type { Context } from './context.ts';
+import { CLAIM_KIND } from './claims/claim-kind.ts';
+import { COMPANY_KIND } from './companies/company-kind.ts';
+import { AUTHORITY_KIND } from './complaints/authorities.service.ts';
+import type { Core } from './core.ts';
+import { seedCatalogue } from './operator/import.service.ts';
 
 /** Brings the catalogues that ship in `data/` into the database. Safe to repeat. */
-export async function seed(ctx: Context): Promise<void> {
-  await seedCompanies(ctx);
-  await seedAuthorities(ctx);
-  await seedClaims(ctx);
+export async function seed(ctx: Core): Promise<void> {
+  await seedCatalogue(ctx, COMPANY_KIND);
+  await seedCatalogue(ctx, AUTHORITY_KIND);
+  await seedCatalogue(ctx, CLAIM_KIND);
 }

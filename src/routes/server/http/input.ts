@@ -1,6 +1,6 @@
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 import { Failure, invalidField } from '../../../services/server/failure.ts';
-import { fieldProblems } from '../../../shared/contracts/errors.ts';
+import { validated } from '../../../services/server/validated.ts';
 import type { Api } from './api.ts';
 
 const MAX_DEPTH = 16;
@@ -33,13 +33,9 @@ export function validateInput(api: Api): void {
   api.setValidatorCompiler<z.ZodMiniType>(({ schema }) => (input: unknown) => {
     try {
       refuseUnstorable(input, []);
+      return { value: validated(schema, input) };
     } catch (error) {
       return { error: error as Failure };
     }
-    const result = z.safeParse(schema, input);
-    if (result.success) return { value: result.data };
-    return {
-      error: new Failure(422, 'invalid_input', { fields: fieldProblems(result.error.issues) }),
-    };
   });
 }

@@ -16,9 +16,12 @@ function changesRecipient(before: ClaimFields, after: ClaimFields): boolean {
 
 /** Consent names who receives what, so that cannot change behind the participants' backs. */
 async function keepConsent(trx: Trx, entries: Entry<ClaimFields>[], core: Core): Promise<void> {
-  const stored = new Map((await claimStore.all(trx)).map(({ id, fields }) => [id, fields]));
+  const stored = await claimStore.named(
+    trx,
+    entries.map(({ id }) => id),
+  );
   for (const { id, key, fields } of entries) {
-    const before = stored.get(id);
+    const before = stored.get(id)?.fields;
     if (before && changesRecipient(before, fields) && (await hasParticipants(core, trx, id))) {
       throw new Failure(409, 'claim_has_participants', { values: { key } });
     }

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { ClaimFields } from '../../../shared/contracts/claim-fields.contract.ts';
 import type { Claim } from '../../../shared/contracts/claims.contract.ts';
 import type { Sql } from '../database/database.ts';
-import { found } from '../failure.ts';
+import { entryNamed } from '../operator/catalogue-entries.ts';
 import type { Entry } from '../operator/catalogue-kind.ts';
 import { tableStore } from '../operator/catalogue.store.ts';
 
@@ -15,12 +15,7 @@ export function claimOf({ id, retired, fields }: Entry<ClaimFields>): Claim & Cl
   return { ...fields, id, version, status: retired ? 'closed' : fields.status };
 }
 
-export async function readClaim(sql: Sql, id: string): Promise<Claim & ClaimFields> {
-  return claimOf(found(await claimStore.find(sql, id)));
-}
-
-/** By id or by key, as the operator names it. */
-export async function claimNamed(sql: Sql, name: string): Promise<Claim & ClaimFields> {
-  const entries = await claimStore.all(sql);
-  return claimOf(found(entries.find(({ id, key }) => [id, key].includes(name.toLowerCase()))));
+/** By its id or its key. */
+export async function readClaim(sql: Sql, name: string): Promise<Claim & ClaimFields> {
+  return claimOf(await entryNamed(sql, claimStore, name));
 }

@@ -8,7 +8,7 @@ import { completeProfile, type User } from '../account/user.ts';
 import type { Context } from '../context.ts';
 import { Failure, found } from '../failure.ts';
 import { logAdminAction } from '../operator/admin-log.ts';
-import { claimNamed } from './claims.store.ts';
+import { readClaim } from './claims.store.ts';
 import { acrossUsers } from './participants.store.ts';
 import {
   findParticipation,
@@ -46,14 +46,14 @@ export async function listParticipants(
   ctx: Context,
   query: ParticipantQuery,
 ): Promise<Participant[]> {
-  const claimId = query.claimId && (await claimNamed(ctx.db.sql, query.claimId)).id;
+  const claimId = query.claimId && (await readClaim(ctx.db.sql, query.claimId)).id;
   await logAdminAction(ctx, ctx.db.sql, 'participations.list', claimId ?? 'all');
   return readParticipants(ctx, { ...query, claimId });
 }
 
 /** One column for each wording of a question, so that no answer stands under a later one. */
 export async function exportParticipants(ctx: Context, name: string): Promise<string> {
-  const { id: claimId, mode } = await claimNamed(ctx.db.sql, name);
+  const { id: claimId, mode } = await readClaim(ctx.db.sql, name);
   if (mode !== 'handover') throw new Failure(409, 'claim_not_handover');
   await logAdminAction(ctx, ctx.db.sql, 'participations.export', claimId);
   const participants = (await readParticipants(ctx, { claimId })).filter(

@@ -21,7 +21,10 @@ const JOINS_PER_DAY = 50;
 
 export async function listParticipations({ db }: Context, user: User): Promise<Participation[]> {
   const stored = await readParticipations(db.sql, user);
-  const claims = new Map((await claimStore.all(db.sql)).map((entry) => [entry.id, entry]));
+  const claims = await claimStore.named(
+    db.sql,
+    stored.map(({ claimId }) => claimId),
+  );
   return stored.map((own) => ({ ...own, claim: claimOf(found(claims.get(own.claimId))) }));
 }
 
@@ -41,7 +44,7 @@ export function joinClaim(
     if (!isOpen(claim, todayOf(ctx, user))) throw new Failure(409, 'claim_closed');
     if (version && version !== claim.version) throw new Failure(409, 'claim_changed');
     if (!answersQualify(claim.questions, answers)) throw new Failure(422, 'not_eligible');
-    if (currentParticipation(earlier, claimId)) throw new Failure(409, 'already_joined');
+    if (currentParticipation(earlier, claim.id)) throw new Failure(409, 'already_joined');
     const limit = { key: ['join', user.id], max: JOINS_PER_DAY, windowMs: DAY, userId: user.id };
     await spend(ctx, trx, limit);
 
@@ -50,7 +53,7 @@ export function joinClaim(
     const participation: StoredParticipation = {
       id,
       userId: user.id,
-      claimId,
+      claimId: claim.id,
       terms: { title, companyName, mode, organiser },
       answers: questions.map((asked) => ({
         questionId: asked.id,

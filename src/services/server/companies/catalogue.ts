@@ -6,8 +6,8 @@ import { SECOND } from '../../../utils/instant.ts';
 import type { Core } from '../core.ts';
 import {
   companyOfEntry,
+  companyStore,
   entriesAfter,
-  findEntries,
   readCatalogueState,
 } from './companies.store.ts';
 import { ownerOf } from './search/site-index.ts';
@@ -55,15 +55,15 @@ export class Catalogue {
 
   /** By the ids or slugs asked for. A retired company gives its successor, if it has one. */
   async byIds(ids: string[], hops = MAX_SUCCESSORS): Promise<Map<string, Company>> {
-    const entries = await findEntries(this.#core.db.sql, ids);
-    const heirs = entries.flatMap(({ retired, fields }) => (retired && fields.replacedBy) || []);
+    const entries = await companyStore.named(this.#core.db.sql, ids);
+    const heirs = [...entries.values()].flatMap(
+      ({ retired, fields }) => (retired && fields.replacedBy) || [],
+    );
     const successors = hops > 0 && heirs.length > 0 ? await this.byIds(heirs, hops - 1) : undefined;
-    const asked = new Set(ids);
     return new Map(
-      entries.flatMap((entry) => {
+      Array.from(entries, ([id, entry]) => {
         const successor = entry.retired ? successors?.get(entry.fields.replacedBy ?? '') : null;
-        const company = successor ?? companyOfEntry(entry);
-        return [entry.id, entry.key].filter((id) => asked.has(id)).map((id) => [id, company]);
+        return [id, successor ?? companyOfEntry(entry)];
       }),
     );
   }

@@ -12,9 +12,9 @@ export type CompanyEntry = Entry<CompanyFields>;
 const table = tableStore<CompanyFields>('companies');
 
 export const companyStore: CatalogueStore<CompanyFields> = {
-  all: table.all,
-  async save(trx, entries, ctx) {
-    await table.save(trx, entries, ctx);
+  ...table,
+  async save(trx, entries, keyOf) {
+    await table.save(trx, entries, keyOf);
     await trx
       .updateTable('companyCatalogue')
       .set((row) => ({ revision: row('revision', '+', 1) }))
@@ -38,17 +38,6 @@ export function companyOfEntry({ id, key, origin, retired, fields }: CompanyEntr
     displayName: fields.displayName ?? guessDisplayName(slug, name, brands),
     origin: origin === 'seed' ? 'starter' : origin,
   });
-}
-
-/** The entries with these ids or keys, the retired ones too. */
-export async function findEntries(sql: Sql, names: string[]): Promise<CompanyEntry[]> {
-  if (names.length === 0) return [];
-  const rows = await sql
-    .selectFrom('companies')
-    .selectAll()
-    .where((row) => row.or([row('id', 'in', names), row('key', 'in', names)]))
-    .execute();
-  return rows.map(toEntry<CompanyFields>);
 }
 
 export async function entriesAfter(sql: Sql, key: string, limit: number): Promise<CompanyEntry[]> {

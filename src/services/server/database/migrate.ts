@@ -10,6 +10,7 @@ import * as attachments from './migrations/005-attachments.ts';
 import * as complaints from './migrations/006-complaints.ts';
 import * as leaks from './migrations/007-leaks.ts';
 import * as claims from './migrations/008-claims.ts';
+import * as renamedKeys from './migrations/009-renamed-keys.ts';
 
 const MIGRATIONS = {
   '001-core': core,
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   '006-complaints': complaints,
   '007-leaks': leaks,
   '008-claims': claims,
+  '009-renamed-keys': renamedKeys,
 };
 
 /** The name of the last migration that has run, if any has. */

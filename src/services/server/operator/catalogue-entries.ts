@@ -1,17 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import * as z from 'zod/mini';
-import { fieldProblems } from '../../../shared/contracts/errors.ts';
 import type { Source } from '../../../shared/contracts/operator.contract.ts';
 import type { Core } from '../core.ts';
-import type { Trx } from '../database/database.ts';
-import { Failure } from '../failure.ts';
-import type { CatalogueKind, Entry } from './catalogue-kind.ts';
-
-export function validated<Value>(schema: z.ZodMiniType<Value>, input: unknown): Value {
-  const result = z.safeParse(schema, input);
-  if (result.success) return result.data;
-  throw new Failure(422, 'invalid_input', { fields: fieldProblems(result.error.issues) });
-}
+import type { Sql, Trx } from '../database/database.ts';
+import { found } from '../failure.ts';
+import type { CatalogueKind, CatalogueStore, Entry } from './catalogue-kind.ts';
 
 /** Leaves out what a list adds to the fields, so that a listed entry can be sent back. */
 export function ownFields(input: object): object {
@@ -35,17 +27,21 @@ export function newEntry<Fields extends object>(
   return { id: vault.idFor('catalogue', kind.name, key), key, origin, retired: false, fields };
 }
 
-/** Holds the catalogue for a change. `index` finds an entry by its id, first key or present key. */
-export function editCatalogue<Fields extends object, Result>(
+/** By id or by key, as the operator types it. */
+export async function entryNamed<Fields>(
+  sql: Sql,
+  store: CatalogueStore<Fields>,
+  name: string,
+): Promise<Entry<Fields>> {
+  const entries = await store.named(sql, [name, name.toLowerCase()]);
+  return found(entries.get(name) ?? entries.get(name.toLowerCase()));
+}
+
+/** Holds the catalogue for a change. */
+export function editCatalogue<Result>(
   { db }: Core,
-  kind: CatalogueKind<Fields>,
-  work: (trx: Trx, index: Map<string, Entry<Fields>>) => Promise<Result>,
+  { name }: { name: string },
+  work: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
-  return db.exclusively(`catalogue/${kind.name}`, async (trx) => {
-    const index = new Map<string, Entry<Fields>>();
-    for (const entry of await kind.store.all(trx)) {
-      for (const name of [entry.id, entry.key, kind.keyOf(entry.fields)]) index.set(name, entry);
-    }
-    return work(trx, index);
-  });
+  return db.exclusively(`catalogue/${name}`, work);
 }

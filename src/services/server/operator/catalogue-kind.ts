@@ -13,10 +13,12 @@ export interface Entry<Fields> {
 }
 
 export interface CatalogueStore<Fields> {
-  /** Every entry, the retired ones too. */
-  all: (sql: Sql) => Promise<Entry<Fields>[]>;
+  /** Every entry by key, or those that one source wrote last. The retired ones too. */
+  all: (sql: Sql, origin?: Source) => Promise<Entry<Fields>[]>;
+  /** The entry that each name means, as its id, first key or present key. */
+  named: (sql: Sql, names: string[]) => Promise<Map<string, Entry<Fields>>>;
   /** Inserts or replaces by id. Called only with entries that differ, and never with none. */
-  save: (trx: Trx, entries: Entry<Fields>[], ctx: Core) => Promise<void>;
+  save: (trx: Trx, entries: Entry<Fields>[], keyOf: (fields: Fields) => string) => Promise<void>;
 }
 
 export interface CsvColumn {

@@ -3,9 +3,16 @@ import {
   type ListedEntry,
 } from '../../../shared/contracts/operator.contract.ts';
 import type { Core } from '../core.ts';
-import { Failure, found } from '../failure.ts';
+import { Failure } from '../failure.ts';
+import { validated } from '../validated.ts';
 import { logAdminAction } from './admin-log.ts';
-import { editCatalogue, newEntry, ownFields, sameContent, validated } from './catalogue-entries.ts';
+import {
+  editCatalogue,
+  entryNamed,
+  newEntry,
+  ownFields,
+  sameContent,
+} from './catalogue-entries.ts';
 import type { CatalogueKind, Entry } from './catalogue-kind.ts';
 
 export function listed({ fields, ...entry }: Entry<object>): ListedEntry {
@@ -23,11 +30,11 @@ export function addEntry<Fields extends object>(
   input: unknown,
 ): Promise<ListedEntry> {
   const entry = newEntry(ctx, kind, validated(kind.schema, input), 'operator');
-  return editCatalogue(ctx, kind, async (trx, index) => {
-    const before = index.get(entry.key);
+  return editCatalogue(ctx, kind, async (trx) => {
+    const before = (await kind.store.named(trx, [entry.key])).get(entry.key);
     if (before && sameContent(before, entry)) return listed(before);
     if (before) throw taken(before);
-    await kind.store.save(trx, [entry], ctx);
+    await kind.store.save(trx, [entry], kind.keyOf);
     await logAdminAction(ctx, trx, `${kind.name}.add`, entry.key);
     return listed(entry);
   });
@@ -41,15 +48,15 @@ export function changeEntry<Fields extends object>(
   input: unknown,
 ): Promise<ListedEntry> {
   const change = validated(entryChangeSchema, input);
-  return editCatalogue(ctx, kind, async (trx, index) => {
-    const before = found(index.get(name) ?? index.get(name.toLowerCase()));
+  return editCatalogue(ctx, kind, async (trx) => {
+    const before = await entryNamed(trx, kind.store, name);
     const fields = validated(kind.schema, { ...before.fields, ...ownFields(change) });
-    const holder = index.get(kind.keyOf(fields));
-    if (holder && holder !== before) throw taken(holder);
+    const [holder] = (await kind.store.named(trx, [kind.keyOf(fields)])).values();
+    if (holder && holder.id !== before.id) throw taken(holder);
     const retired = change.retired ?? before.retired;
     const entry: Entry<Fields> = { ...before, origin: 'operator', retired, fields };
     await kind.checkChanges?.(trx, [entry], ctx);
-    await kind.store.save(trx, [entry], ctx);
+    await kind.store.save(trx, [entry], kind.keyOf);
     const action = retired && !before.retired ? 'retire' : 'change';
     await logAdminAction(ctx, trx, `${kind.name}.${action}`, entry.key);
     return listed(entry);

@@ -5,6 +5,8 @@ import type { Flag } from '../database/columns.ts';
 export interface CatalogueRow {
   id: string;
   key: string;
+  /** The key that its fields give now, where an edit has made that another. */
+  renamedKey: string | null;
   origin: Source;
   retired: Flag;
   /** JSON. */

@@ -7,7 +7,7 @@ import { logAdminAction } from './admin-log.ts';
 import { editCatalogue } from './catalogue-entries.ts';
 import type { CatalogueKind } from './catalogue-kind.ts';
 import { numbered, readImportFile, type ImportRow } from './import-file.ts';
-import { planImport } from './import-plan.ts';
+import { ImportPlan } from './import-plan.ts';
 
 const MAX_ROWS = 20_000;
 
@@ -20,15 +20,16 @@ function importRows<Fields extends object>(
   origin: Source,
   dryRun = false,
 ): Promise<Counts> {
-  return editCatalogue(ctx, kind, async (trx, index) => {
-    const { added, changed, named } = planImport(ctx, kind, index, rows, origin);
+  const plan = new ImportPlan(ctx, kind, rows, origin);
+  return editCatalogue(ctx, kind, async (trx) => {
+    plan.compare(await kind.store.named(trx, plan.names()));
+    const { added, changed, named } = plan;
     if (changed.length > 0) await kind.checkChanges?.(trx, changed, ctx);
-    const dropped = [...new Set(index.values())]
-      .filter((entry) => origin !== 'operator' && entry.origin === origin)
+    const dropped = (origin === 'operator' ? [] : await kind.store.all(trx, origin))
       .filter(({ id, retired }) => !retired && !named.has(id))
       .map((entry) => ({ ...entry, retired: true }));
     const entries = [...added, ...changed, ...dropped];
-    if (!dryRun && entries.length > 0) await kind.store.save(trx, entries, ctx);
+    if (!dryRun && entries.length > 0) await kind.store.save(trx, entries, kind.keyOf);
     if (!dryRun && origin === 'operator') {
       const subject = `${added.length} added, ${changed.length} changed`;
       await logAdminAction(ctx, trx, `${kind.name}.import`, subject);

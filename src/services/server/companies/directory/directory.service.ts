@@ -49,9 +49,8 @@ function withStarter(fields: CompanyFields, starter: CompanyFields | undefined):
 async function entriesOf({ db }: Context, directory: Directory): Promise<object[]> {
   const { companies, obsolete, skipped } = directory;
   if (companies.size === 0) refuse('the archive holds no company');
-  const absent = (await companyStore.all(db.sql)).filter(
-    ({ key, origin, retired }) =>
-      origin === 'directory' && !retired && !companies.has(key) && !obsolete.has(key),
+  const absent = (await companyStore.all(db.sql, 'directory')).filter(
+    ({ key, retired }) => !retired && !companies.has(key) && !obsolete.has(key),
   );
   if (absent.length > MAX_MISSING)
     refuse(`${absent.length} known companies are not in the archive`);

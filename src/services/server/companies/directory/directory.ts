@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { PACK_KINDS } from '../../../../shared/contracts/companies.contract.ts';
 import { DEFAULT_LANGUAGE } from '../../../../shared/messages/languages.ts';
-import { Failure } from '../../failure.ts';
-import { validated } from '../../operator/catalogue-entries.ts';
+import { Failure, problemsOf } from '../../failure.ts';
 import { decodeText, parseJson } from '../../operator/import-file.ts';
 import { describeProblem } from '../../texts.ts';
+import { validated } from '../../validated.ts';
 import { companyFieldsSchema, packsSchema, slugOf, type CompanyFields } from '../company-fields.ts';
 import type { ArchiveFile } from './archive.ts';
 import { fieldsOfRecord } from './convert.ts';
@@ -61,9 +61,8 @@ const READERS = {
   'company-packs': addPacks,
 };
 
-function reasonOf({ code, extras }: Failure): string {
-  const problems = Object.entries(extras.fields ?? { '': { code, values: extras.values } });
-  return problems
+function reasonOf(failure: Failure): string {
+  return problemsOf(failure)
     .map(
       ([field, problem]) => `${field && `${field}: `}${describeProblem(DEFAULT_LANGUAGE, problem)}`,
     )
