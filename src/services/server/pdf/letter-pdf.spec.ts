@@ -42,8 +42,21 @@ it('keeps the text of a letter apart from that of earlier ones', async () => {
   expect(await pdfText(await pdfFor({ note: 'Jam flask' }))).toContain('Jam flask');
 });
 
-it.each([3, 9])('keeps an address of %i lines in the envelope window', async (count) => {
-  const address = Array.from({ length: count }, (_, line) => `Address line ${line}`).join('\n');
+it('is the same whatever was drawn before', async () => {
+  const itemsOf = async (change) =>
+    (await (await (await open(change)).getPage(1)).getTextContent()).items.map(
+      ({ str, transform, width }) => [str, transform, width],
+    );
+  const first = await itemsOf({ note: 'AVATAR Wavy' });
+  expect(await itemsOf({ note: 'AVATAR Wavy' })).toEqual(first);
+});
+
+it.each([
+  [3, 'line'],
+  [9, 'line'],
+  [9, '路'],
+])('keeps an address of %i × "%s" in the envelope window', async (count, word) => {
+  const address = Array.from({ length: count }, (_, line) => `Address ${word} ${line}`).join('\n');
   const page = await (await open({ recipient: { name: 'Address name', address } })).getPage(1);
   const lines = (await page.getTextContent()).items.filter(({ str }) => str.startsWith('Address'));
   expect(lines).toHaveLength(count + 1);

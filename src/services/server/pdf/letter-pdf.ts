@@ -1,5 +1,14 @@
 import type { Letter } from '../../../shared/contracts/letter.contract.ts';
-import { createPdf, finishPdf, MARGINS, MM, writeBlock, writeText, type Pdf } from './pdf.ts';
+import {
+  createPdf,
+  finishPdf,
+  heightOf,
+  MARGINS,
+  MM,
+  writeBlock,
+  writeText,
+  type Pdf,
+} from './pdf.ts';
 
 /** The address window of DIN 5008, form B, which fits DL and C5/6 envelopes. */
 const WINDOW = { addressTop: 57 * MM, width: 80 * MM, height: 33 * MM };
@@ -19,8 +28,7 @@ function writeHead(pdf: Pdf, letter: Letter): void {
 
   const address = letter.recipient.join('\n');
   const { width, height, addressTop } = WINDOW;
-  const fits = (size: number): boolean =>
-    doc.fontSize(size).heightOfString(address, { width }) <= height;
+  const fits = (size: number): boolean => heightOf(pdf, address, size, width) <= height;
   const size = ADDRESS_SIZES.find(fits) ?? Math.min(...ADDRESS_SIZES);
   writeText(pdf, 'P', address, { y: addressTop, width, size, lineGap: 0 });
   doc.y = Math.max(doc.y, senderEnd, BODY_TOP);

@@ -1,9 +1,9 @@
-import { create as parseFont } from 'fontkit';
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type { Block } from '../../../shared/contracts/letter.contract.ts';
+import { drawLines } from './draw-lines.ts';
+import { mainFont, useFont } from './fonts.ts';
+import { isMixed, mixedLines } from './mixed-text.ts';
 
 export const MM = 72 / 25.4;
 export const MARGINS = { top: 20 * MM, bottom: 20 * MM, left: 25 * MM, right: 20 * MM };
@@ -11,18 +11,6 @@ export const MARGINS = { top: 20 * MM, bottom: 20 * MM, left: 25 * MM, right: 20
 const BODY_SIZE = 9.5;
 const INDENT = 5 * MM;
 const GAP = 7;
-
-/** Held weakly, as a font remembers every character that it was ever asked for. */
-const parsedFonts = new Map<string, WeakRef<object>>();
-
-/** DejaVu Sans has every letter of the languages of the EEA. Only the glyphs used are embedded. */
-function font(name: string): PDFKit.Mixins.PDFFontSource {
-  const file = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-  // Parsing costs more than drawing a letter. pdfkit takes a parsed font, though its types do not.
-  const parsed = parsedFonts.get(name)?.deref() ?? parseFont(readFileSync(file));
-  parsedFonts.set(name, new WeakRef(parsed));
-  return parsed as never;
-}
 
 /** A tagged A4 document that is being written. */
 export interface Pdf {
@@ -46,12 +34,12 @@ export function createPdf({ title, language }: { title: string; language: string
     margins: MARGINS,
     pdfVersion: '1.7',
     tagged: true,
+    // Spares loading Helvetica.
+    font: '',
     lang: language,
     displayTitle: true,
     info: { Title: title, Creator: 'Data Rights' },
   });
-  doc.registerFont('regular', font('DejaVuSans'));
-  doc.registerFont('bold', font('DejaVuSans-Bold'));
   const root = doc.struct('Document');
   doc.addStructure(root);
   return { doc, root };
@@ -59,20 +47,35 @@ export function createPdf({ title, language }: { title: string; language: string
 
 /** pdfkit's time to wrap an unbroken run of characters grows with the square of its length. */
 function drawable(text: string): string {
-  return text.replaceAll('\t', ' ').replace(/\S{200}(?=\S)/gu, '$&\n');
+  return text
+    .replaceAll('\t', ' ')
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/\S{200}(?=\S)/gu, '$&\n');
+}
+
+/** Of regular text with no gap between its lines. */
+export function heightOf({ doc }: Pdf, words: string, size: number, width: number): number {
+  const [text, main] = [drawable(words), mainFont('regular')];
+  useFont(doc, main).fontSize(size);
+  return isMixed(text, main)
+    ? mixedLines(doc, text, { main, width }).length * doc.currentLineHeight(true)
+    : doc.heightOfString(text, { width });
 }
 
 /** Writes one tagged element, below the last unless it is placed. */
 export function writeText(
   { doc, root }: Pdf,
   tag: 'H1' | 'H2' | 'P' | 'BlockQuote' | 'Lbl' | 'LBody',
-  text: string,
+  words: string,
   { x = MARGINS.left, y, size = BODY_SIZE, gap = GAP, parent = root, ...placing }: Placing = {},
 ): void {
   const { width = doc.page.width - MARGINS.right - x, lineGap = 1.5 } = placing;
-  doc.font(tag.startsWith('H') ? 'bold' : 'regular').fontSize(size);
+  const [text, main] = [drawable(words), mainFont(tag.startsWith('H') ? 'bold' : 'regular')];
+  useFont(doc, main).fontSize(size);
+  doc.y = y ?? doc.y;
   const element = doc.struct(tag, {}, () => {
-    doc.text(drawable(text), x, y ?? doc.y, { width, lineGap });
+    if (!isMixed(text, main)) doc.text(text, x, doc.y, { width, lineGap });
+    else drawLines(doc, mixedLines(doc, text, { main, width }), { main, x, size, lineGap });
   });
   parent.add(element);
   element.end();
