@@ -6,7 +6,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { constants, homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const isCheckout = existsSync(join(root, 'angular.json'));
@@ -65,9 +65,13 @@ if (isCheckout) installPackages();
 const entry = isCheckout
   ? join(root, 'scripts', 'tasks.ts')
   : join(root, 'dist', 'server', 'cli.js');
-if (node === process.execPath) await import(pathToFileURL(entry).href);
+// On a large machine V8 would keep 70 MB more for short-lived objects.
+const args = ['--max-semi-space-size=16', entry, ...process.argv.slice(2)];
+// Windows cannot replace a process, nor can an old Node.
+if (node === process.execPath && process.platform !== 'win32')
+  process.execve(node, [node, ...args]);
 else {
-  const child = spawn(node, [entry, ...process.argv.slice(2)], { stdio: 'inherit' });
+  const child = spawn(node, args, { stdio: 'inherit' });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code, signal) => process.exit(code ?? 128 + constants.signals[signal]));
 }

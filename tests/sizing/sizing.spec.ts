@@ -7,7 +7,7 @@ import { findCompany } from '../support/companies.ts';
 import { whileServing } from '../support/contents.ts';
 import { newInstallation, POSTGRES } from '../support/installation.ts';
 import { addUsers } from '../support/many-users.ts';
-import { BUILT, metricOf, runCli, spawnServer } from '../support/process.ts';
+import { LAUNCHED, metricOf, runCli, spawnServer } from '../support/process.ts';
 import { sentRequest } from '../support/requests.ts';
 
 const OTHER_USERS = Number(process.env.SIZING_USERS ?? 1_000_000);
@@ -46,7 +46,7 @@ test.for(POSTGRES ? ['SQLite', 'PostgreSQL'] : ['SQLite'])('sizing on %s', async
   });
 
   const PORT = new URL(users[0].url).port;
-  const server = await spawnServer({ ...settings, PORT }, BUILT);
+  const server = await spawnServer({ ...settings, PORT }, LAUNCHED);
   t.onTestFinished(() => server.stop());
   const calls = {
     'list of requests': [4000, (user) => ok(user.get('/requests'))],

@@ -6,6 +6,8 @@ import { freePort } from './ports.ts';
 import { isolatedSettings } from './server.ts';
 
 export const BUILT = [process.execPath, 'dist/server/cli.js'];
+/** As `npm start` runs it, with the launcher's settings for memory. */
+export const LAUNCHED = [process.execPath, 'scripts/launch.js'];
 const FROM_SOURCE = [process.execPath, 'src/cli.ts'];
 
 /** Runs a command of the CLI, with no settings but these, and gives `{ code, stdout, stderr }`. */
