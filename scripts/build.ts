@@ -8,7 +8,7 @@ import { ROOT, run, StepFailed } from './run.ts';
 
 const APP = join(ROOT, 'dist', 'app');
 const STAMP = join(ROOT, 'dist', 'sources.sha256');
-const SOURCES = ['src/**', 'public/**', 'scripts/build.ts', '*.json'];
+const SOURCES = ['src/**', 'public/**', 'scripts/{build.ts,ion-icon.js}', '*.json'];
 const FIRST_SCREEN_BUDGET_KB = 250;
 
 function hashOfSources(): string {
