@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 import type { Values } from '../../utils/format.ts';
 import type { ENGLISH_FIRST } from '../messages/english-first.ts';
 import type { ENGLISH_REST } from '../messages/english-rest.ts';
@@ -13,14 +13,6 @@ export interface Problem {
   code: ErrorCode;
   values?: Values;
 }
-
-export const errorSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  fields: z.optional(z.record(z.string(), z.string())),
-  details: z.optional(z.unknown()),
-});
-export type ErrorBody = z.infer<typeof errorSchema>;
 
 /** Names the error of a zod check: `z.refine(isKnown, failsAs('unknown_country'))`. */
 export function failsAs(code: ErrorCode): { error: string } {

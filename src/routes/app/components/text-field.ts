@@ -1,7 +1,6 @@
 import { Component, computed, input, signal } from '@angular/core';
 import { FormField } from '@angular/forms/signals';
 import { TranslocoPipe } from '@jsverse/transloco';
-import { daySchema } from '../../../shared/contracts/fields.ts';
 import { DayPipe } from './day.pipe.ts';
 import { FieldNotes } from './field-notes.ts';
 import { Field } from './field.ts';
@@ -61,9 +60,10 @@ export class TextField extends Field<string> {
   protected readonly keypads = KEYPADS;
   protected readonly revealed = signal(false);
   // Spelled out, as the browser may put day and month in another order than the user would.
-  protected readonly day = computed(
-    () => this.kind() === 'date' && daySchema.safeParse(this.field()().value()).data,
-  );
+  protected readonly day = computed(() => {
+    const value = this.field()().value();
+    return this.kind() === 'date' && !Number.isNaN(Date.parse(value)) && value;
+  });
   // An address is typed as text: `type="email"` would rewrite a domain with accents.
   protected readonly type = computed(() => {
     const kind = this.kind();

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { readFileSync } from 'node:fs';
 import { packagePath } from '../../../services/server/paths.ts';
-import { errorSchema } from '../../../shared/contracts/errors.ts';
+import { errorSchema } from '../../../shared/contracts/error-body.contract.ts';
 import { PUBLIC, type Api } from './api.ts';
 
 export async function describeApi(api: Api): Promise<void> {

@@ -1,7 +1,7 @@
 import { computed, inject, Service, signal } from '@angular/core';
 import { lastValueFrom, tap, timeout } from 'rxjs';
 import { ajax, AjaxError, type AjaxConfig } from 'rxjs/ajax';
-import type { ErrorBody } from '../../../shared/contracts/errors.ts';
+import type { ErrorBody } from '../../../shared/contracts/error-body.contract.ts';
 import { SECOND } from '../../../utils/instant.ts';
 import { memoize } from '../../../utils/memoize.ts';
 import { apiOrigin } from '../device/api-origin.ts';

@@ -1,4 +1,5 @@
-import type { ErrorBody, ErrorCode } from '../../../shared/contracts/errors.ts';
+import type { ErrorBody } from '../../../shared/contracts/error-body.contract.ts';
+import type { ErrorCode } from '../../../shared/contracts/errors.ts';
 
 /** A failed call, with a `message` fit for the user. The status is 0 where no answer came. */
 export class ApiError extends Error {
