@@ -1,4 +1,4 @@
-import { existsSync, globSync, readFileSync, rmSync, truncateSync } from 'node:fs';
+import { existsSync, globSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { attach } from '../support/attachments.ts';
@@ -33,7 +33,8 @@ describe('a backup', SLOW, () => {
   test('holds no key and nothing readable, says so, and restores every record and file', async () => {
     const { source, folder, contents, output } = await backedUp(USUAL);
     expect(output.stdout).toContain('The master key is not in the backup');
-    expect(output.stderr).toMatch(/Records: (\d+) of \1\nFiles: 2 of 2/);
+    expect(output.stderr).toMatch(/Files: 2 of 2/);
+    expect(output.stdout).toMatch(/Copied records: \d{3}, files: 2/);
     const files = globSync(join(folder, '{*.*,SHA256SUMS,files/*/*}'));
     expect(files).toHaveLength(4);
     for (const secret of [await masterKeyOf(source), contents.marker]) {
@@ -91,6 +92,29 @@ describe('a backup', SLOW, () => {
       expect(existsSync(join(target.DATA_DIR, 'data-rights.sqlite'))).toBe(false);
     },
   );
+
+  test.skipIf(POSTGRES)('is checked whole by a list that Windows has saved', async () => {
+    const { source, folder, contents } = await backedUp();
+    const list = join(folder, 'SHA256SUMS');
+    const lines = readFileSync(list, 'utf8').trim().split('\n');
+    const restore = async (target) =>
+      runCli(target ?? (await targetFor(source)), 'restore', folder);
+    const saved = lines.toReversed().map((line) => {
+      const [checksum, name] = line.split('  ');
+      return `${checksum.toUpperCase()} *.\\${name.replaceAll('/', '\\')} \r\n`;
+    });
+    writeFileSync(list, `\uFEFF${saved.join('')}\r\n`);
+    const seeded = await targetFor(source);
+    await whileServing(seeded, () => undefined);
+    expect(await restore(seeded)).toMatchObject({ code: 0 });
+    expect(await contentsOf(seeded, contents)).toEqual(contents);
+
+    truncateSync(join(folder, lines[0].slice(66)), 10);
+    writeFileSync(list, `\uFEFF${lines.join('\r\n')}`);
+    expect(await restore()).toMatchObject(refusal('is damaged: files/'));
+    writeFileSync(list, lines.join('\n').slice(1));
+    expect(await restore()).toMatchObject(refusal('is damaged: SHA256SUMS'));
+  });
 
   test.skipIf(POSTGRES)('names a file that the store has lost, and keeps the rest', async () => {
     const [source, folder] = [await newInstallation(), await newFolder()];

@@ -96,7 +96,7 @@ it('follows obsolete records', async () => {
   await load([record('quillo')], {
     'obsolete-records/zettel.json': { slug: 'zettel', name: 'Zettel AG', 'redirect-to': 'quillo' },
     'obsolete-records/klecks.json': { slug: 'klecks', name: 'Klecks AG' },
-    'company-packs/de.json': [{ slug: 'credit-agencies', companies: ['zettel', 'unknown'] }],
+    'company-packs/de.json': [{ slug: 'Credit-Agencies', companies: ['Zettel ', 'unknown'] }],
   });
   expect((await read(id)).slug).toBe('quillo');
   expect((await findCompany(user, 'zettel')).slug).toBe('quillo');

@@ -11,7 +11,7 @@ import type { Progress } from '../progress.ts';
 import { makeDataFolder, type Settings } from '../settings.ts';
 import { writeChecksums } from './checksums.ts';
 import { copyFiles, type CopiedFiles } from './copy-files.ts';
-import { copyRows } from './copy-rows.ts';
+import { copyRows, copySqlite, countRecords } from './copy-rows.ts';
 
 export interface Errand extends Pick<Core, 'settings' | 'log'> {
   progress: Progress;
@@ -31,28 +31,29 @@ export function requireSqliteIn(folder: string): void {
 }
 
 /** An attachment that was deleted while the files were copied goes from the backup too. */
-async function withoutDeleted(live: Database, copy: Database, copied: Copied): Promise<Copied> {
+async function withoutDeleted(live: Database, copy: Database, keys: string[]): Promise<string[]> {
   const missing: string[] = [];
-  for (const key of copied.missing) {
+  for (const key of keys) {
     const query = copy.sql.selectFrom('attachments').select('id').where('storageKey', '=', key);
     const { id } = await query.executeTakeFirstOrThrow();
     const kept = live.sql.selectFrom('attachments').select('id').where('id', '=', id);
     if (await kept.executeTakeFirst()) missing.push(key);
     else await copy.sql.deleteFrom('attachments').where('id', '=', id).execute();
   }
-  return { ...copied, missing, records: copied.records - copied.missing.length + missing.length };
+  return missing;
 }
 
 async function fill(folder: string, { settings, log, progress }: Errand): Promise<Copied> {
   await using live = new Database(settings, log, 'command');
+  if (live.kind === 'sqlite') await copySqlite(live, join(folder, SQLITE_FILE));
   await using copy = new Database({ DATA_DIR: folder }, log, 'command');
-  const records = await copyRows(live, copy, progress);
-  const [from, to] = [openFileStore({ settings }), storeIn(folder, settings)];
-  const files = await copyFiles(copy, from, to, progress);
-  const copied = await withoutDeleted(live, copy, { records, ...files });
   // Without a write-ahead log it is one file, which opens on read-only media too.
   await sql`pragma journal_mode=delete`.execute(copy.sql);
-  return copied;
+  if (live.kind === 'postgres') await copyRows(live, copy, progress);
+  const [from, to] = [openFileStore({ settings }), storeIn(folder, settings)];
+  const { files, missing: absent } = await copyFiles(copy, from, to, progress);
+  const missing = await withoutDeleted(live, copy, absent);
+  return { records: await countRecords(copy.sql), files, missing };
 }
 
 /** Changes nothing in the source, not even an old schema, and needs no key. */

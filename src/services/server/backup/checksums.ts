@@ -9,6 +9,8 @@ import type { Progress } from '../progress.ts';
 
 /** In the format of `sha256sum`. It is written last, so a backup that has it is complete. */
 const CHECKSUMS = 'SHA256SUMS';
+/** Also with the `*` of binary mode and in capitals, as tools on Windows write it. */
+const LINE = /^([\da-f]{64})\s+\*?(.+)$/i;
 
 async function checksumOf(path: string): Promise<string> {
   const hash = createHash('sha256');
@@ -49,14 +51,16 @@ export async function verifyChecksums(
   const damaged = (name: string): SetupError =>
     new SetupError(`The backup is damaged: ${name} is missing or has changed.`);
   await using list = await open(join(folder, CHECKSUMS));
-  let [done, last] = [0, ''];
+  let [done, hasDatabase] = [0, false];
   for await (const line of list.readLines()) {
-    const [, checksum, name] = /^([\da-f]{64}) {2}(.+)$/.exec(line) ?? [];
-    if (!name) continue;
-    if (checksum !== (await checksumOf(join(folder, name)).catch(() => ''))) throw damaged(name);
-    last = name;
+    if (!line.trim()) continue;
+    const [, checksum, name] = LINE.exec(line.trim().replaceAll('\\', '/')) ?? [];
+    if (!checksum || !name) throw damaged(CHECKSUMS);
+    const path = join(folder, name);
+    if (checksum.toLowerCase() !== (await checksumOf(path).catch(() => ''))) throw damaged(name);
+    hasDatabase ||= path === join(folder, SQLITE_FILE);
     progress('Checksums', (done += 1), files + 1);
   }
-  // The database stands last, so that a list that was cut off is noticed.
-  if (last !== SQLITE_FILE) throw damaged(CHECKSUMS);
+  // The database is written last, so that a list that was cut off is noticed.
+  if (!hasDatabase) throw damaged(CHECKSUMS);
 }

@@ -28,14 +28,20 @@ async function tablesOf(sqlite: Sql): Promise<Table[]> {
   return rows.map(({ name, key }) => ({ name, key: JSON.parse(key) as string[] }));
 }
 
+export async function countRecords(sqlite: Sql): Promise<number> {
+  let total = 0;
+  for (const { name } of await tablesOf(sqlite)) total += await countRows(sqlite, name);
+  return total;
+}
+
 /**
- * Gives the target the source's schema and its rows of one instant, all or nothing, and counts
- * them. One of the two must be SQLite.
+ * Between SQLite and PostgreSQL, either way: gives the target the source's schema and its rows of
+ * one instant, all or nothing.
  */
-export async function copyRows(from: Database, to: Database, progress: Progress): Promise<number> {
+export async function copyRows(from: Database, to: Database, progress: Progress): Promise<void> {
   await migrate(to, await schemaVersionOf(from));
   const tables = await tablesOf((from.kind === 'sqlite' ? from : to).sql);
-  return from.snapshot((source) =>
+  await from.snapshot((source) =>
     to.exclusively('keyring', async (trx) => {
       const target = trx as unknown as Kysely<Record<string, Record<string, unknown>>>;
       let [done, total] = [0, 0];
@@ -49,7 +55,11 @@ export async function copyRows(from: Database, to: Database, progress: Progress)
           progress('Records', (done += rows.length), total);
         }
       }
-      return done;
     }),
   );
+}
+
+/** The rows of one instant as a new file. Unlike a copy of its pages, it holds nothing deleted. */
+export async function copySqlite(from: Database, file: string): Promise<void> {
+  await sql`vacuum into ${file}`.execute(from.sql);
 }

@@ -1,17 +1,20 @@
 import { existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { requireAlone } from '../database/alone.ts';
 import { Database } from '../database/database.ts';
 import { migrate, schemaVersionOf } from '../database/migrate.ts';
 import { countRows } from '../database/pages.ts';
+import { SQLITE_FILE } from '../database/sqlite.ts';
 import { SetupError } from '../failure.ts';
+import { syncFolder } from '../files/disk-store.ts';
 import { openFileStore } from '../files/file-store.ts';
 import { masterKeyFor, readLookupKey } from '../sealing/keyring.ts';
 import { makeDataFolder } from '../settings.ts';
 import { requireSqliteIn, storeIn, type Copied, type Errand } from './backup.service.ts';
 import { requireFinished, verifyChecksums } from './checksums.ts';
 import { copyFiles } from './copy-files.ts';
-import { copyRows } from './copy-rows.ts';
+import { copyRows, copySqlite, countRecords } from './copy-rows.ts';
 
 const NO_FILES = { files: 0, missing: [] };
 
@@ -24,13 +27,23 @@ async function requireKey({ settings }: Errand, source: Database): Promise<void>
 /** A database that a server has only seeded counts as unused. */
 async function requireUnused(target: Database, source: Database): Promise<void> {
   await requireAlone(target);
-  const version = await schemaVersionOf(target);
+  const [version, wanted = ''] = [await schemaVersionOf(target), await schemaVersionOf(source)];
   if (!version) return;
   const isUsed =
     (await countRows(target.sql, 'users')) + (await countRows(target.sql, 'adminActions')) > 0;
-  if (isUsed || version > ((await schemaVersionOf(source)) ?? '')) {
+  if (isUsed || version > wanted) {
     throw new SetupError('The target database has been used, and is left as it is. Use a new one.');
   }
+}
+
+/** The target stays locked until its successor is complete. */
+async function replaceSqlite(target: Database, source: Database, folder: string): Promise<void> {
+  const file = join(folder, SQLITE_FILE);
+  await rm(`${file}.part`, { force: true });
+  await copySqlite(source, `${file}.part`);
+  await target.close();
+  await rename(`${file}.part`, file);
+  await syncFolder(folder);
 }
 
 /** Files come before rows, so that a run that fails leaves an unused target and can be repeated. */
@@ -42,9 +55,11 @@ async function fillTarget(errand: Errand, source: Database, folder?: string): Pr
   const files = folder
     ? await copyFiles(source, storeIn(folder, settings), openFileStore(errand), progress)
     : NO_FILES;
-  const records = await copyRows(source, target, progress);
-  await migrate(target);
-  return { records, ...files };
+  if (target.kind === 'postgres') await copyRows(source, target, progress);
+  else await replaceSqlite(target, source, settings.DATA_DIR);
+  await using filled = new Database(settings, log, 'command');
+  await migrate(filled);
+  return { records: await countRecords(source.sql), ...files };
 }
 
 export async function restore(errand: Errand, folder: string): Promise<Copied> {

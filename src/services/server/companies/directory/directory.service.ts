@@ -74,7 +74,9 @@ export async function importDirectory(
   if (source === 'off') refuse('DIRECTORY_SOURCE is off');
   const files = await readArchive(source, signal).catch((error: unknown) => {
     const { message, cause } = error as Error;
-    refuse(`the archive could not be read (${cause instanceof Error ? cause.message : message})`);
+    refuse(
+      `it could not be read as a .tar.gz (${cause instanceof Error ? cause.message : message})`,
+    );
   });
   const directory = await readDirectory(files, (done) => onProgress?.(done, files.length));
   const counts = await syncEntries(ctx, COMPANY_KIND, await entriesOf(ctx, directory), 'directory');

@@ -31,4 +31,9 @@ export const obsoleteRecordSchema = z.object({
   'redirect-to': text,
 });
 
-export const packRecordsSchema = z.array(z.object({ slug: z.string(), companies: texts }));
+/** As the catalogue stores it, so that a pack finds its members. */
+const slug = z.string().check(z.trim(), z.toLowerCase());
+
+export const packRecordsSchema = z.array(
+  z.object({ slug, companies: z._default(z.array(slug), []) }),
+);
