@@ -7,7 +7,7 @@ import {
   type SchemaPath,
   type ValidationError,
 } from '@angular/forms/signals';
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 import { fieldProblems, type Problem } from '../../shared/contracts/errors.ts';
 import { ApiError } from './api/api-error.ts';
 import { DeviceStorage, type StorageKey } from './device/storage.ts';
@@ -15,8 +15,8 @@ import { Language } from './language.ts';
 
 interface Options<Model, Body> {
   initial: Model;
-  /** The contract that the server checks too. */
-  schema: z.ZodMiniType<Body>;
+  /** The contract. Without it only the server checks, as on the first screen, which loads none. */
+  schema?: z.ZodMiniType<Body>;
   /** Where the fields are not the body as they stand. */
   toBody?: (model: Model) => unknown;
   /** Keeps what was typed on the device under this name until it is saved. Never for secrets. */
@@ -48,7 +48,7 @@ export class Form<Model extends object, Body> {
 
   constructor(options: Options<Model, Body>) {
     this.#options = options;
-    this.#key = options.keepAs ? `form:${options.keepAs}` : undefined;
+    this.#key = options.keepAs ? `form:unsaved:${options.keepAs}` : undefined;
     this.#saved = options.initial;
     this.model = signal({
       ...options.initial,
@@ -93,6 +93,12 @@ export class Form<Model extends object, Body> {
     this.model.set({ ...model, ...(this.#key && this.#storage.get<Model>(this.#key)) });
   }
 
+  /** A change that the app makes and the user did not, so it leaves nothing to save or lose. */
+  amend(change: (model: Model) => Model): void {
+    this.#saved = change(this.#saved);
+    this.model.update(change);
+  }
+
   /** Starts afresh, and forgets what was kept. */
   reset(model: Model = this.#options.initial): void {
     this.#saved = model;
@@ -119,7 +125,8 @@ export class Form<Model extends object, Body> {
 
   #parse(): z.util.SafeParseResult<Body> {
     const { schema, toBody } = this.#options;
-    return z.safeParse(schema, toBody ? toBody(this.model()) : this.model());
+    const body = toBody ? toBody(this.model()) : this.model();
+    return schema ? schema.safeParse(body) : { success: true, data: body as Body };
   }
 
   #violations(): FieldError[] {

@@ -112,7 +112,9 @@ export class ComposerForm {
       const suggestion = this.suggestion();
       if (!suggestion) return;
       untracked(() => {
-        if (this.form.model().description === last) this.suggest();
+        this.form.amend((model) =>
+          model.description === last ? { ...model, description: suggestion } : model,
+        );
       });
       last = suggestion;
     });

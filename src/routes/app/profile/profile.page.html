@@ -69,7 +69,7 @@
         ><span class="grow">{{ 'imprint.title' | transloco }}</span></a
       >
     </div>
-    <ion-button fill="outline" (click)="account.signOut()">{{
+    <ion-button fill="outline" (click)="signOut.run()">{{
       'profile.signOut' | transloco
     }}</ion-button>
     <p class="small centred">{{ 'companies.credit' | transloco }}</p>

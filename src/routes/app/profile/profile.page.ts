@@ -12,6 +12,7 @@ import {
   trashOutline,
 } from 'ionicons/icons';
 import { AccountState } from '../../../services/app/account/account.state.ts';
+import { SignOut } from '../../../services/app/account/sign-out.ts';
 import { Feedback } from '../../../services/app/feedback.ts';
 import { Language } from '../../../services/app/language.ts';
 import { nameOf } from '../../../utils/format.ts';
@@ -46,6 +47,7 @@ export class ProfilePage {
   readonly #language = inject(Language);
 
   protected readonly account = inject(AccountState);
+  protected readonly signOut = inject(SignOut);
   protected readonly deleteIcon = trashOutline;
   protected readonly securityRows = [
     { path: 'email', icon: atOutline, key: 'security.changeEmail' },

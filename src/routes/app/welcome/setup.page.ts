@@ -2,8 +2,8 @@ import { Component, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslocoPipe } from '@jsverse/transloco';
-import { AccountState } from '../../../services/app/account/account.state.ts';
 import { DetailsForm } from '../../../services/app/account/details-form.ts';
+import { SignOut } from '../../../services/app/account/sign-out.ts';
 import { MAX_EXTRA_EMAILS } from '../../../shared/contracts/leaks.contract.ts';
 import { FormError } from '../components/form-error.ts';
 import { Page } from '../components/page.ts';
@@ -16,7 +16,7 @@ import { VerifyNotice } from './verify-notice.ts';
   imports: [DetailsFields, FormError, IonButton, Page, TextField, TranslocoPipe, VerifyNotice],
   template: `
     <app-page [heading]="'setup.title' | transloco">
-      <button actions type="button" class="link" (click)="account.signOut()">
+      <button actions type="button" class="link" (click)="signOut.run()">
         {{ 'profile.signOut' | transloco }}
       </button>
       <p class="soft">{{ 'setup.intro' | transloco }}</p>
@@ -40,7 +40,7 @@ import { VerifyNotice } from './verify-notice.ts';
 export class SetupPage {
   readonly #nav = inject(NavController);
 
-  protected readonly account = inject(AccountState);
+  protected readonly signOut = inject(SignOut);
   protected readonly form = new DetailsForm();
   protected readonly maxEmails = MAX_EXTRA_EMAILS;
 

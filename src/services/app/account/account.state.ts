@@ -43,12 +43,6 @@ export class AccountState {
     else await this.#language.choose(interfaceLanguageFor([account.language]));
   }
 
-  /** Works offline too: the device forgets the token, and the server lets it expire. */
-  async signOut(): Promise<void> {
-    await this.#api.post('/auth/logout').catch(() => undefined);
-    await this.#session.end('signed-out');
-  }
-
   /** Forms outlive an ended session, but not an account that was deleted on another device. */
   async forgetIfDeleted(): Promise<void> {
     const id = this.#session.formOwner;

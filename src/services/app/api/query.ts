@@ -9,9 +9,9 @@ export interface Loadable {
 }
 
 interface Source<Value> {
-  stored: Value | undefined;
   load: () => Promise<Value>;
-  store: (value: Value | undefined) => void;
+  stored?: Value;
+  store?: (value: Value | undefined) => void;
 }
 
 /** The last known answer to one GET. It stays readable when a refresh fails. */
@@ -49,7 +49,7 @@ export class Query<Value> implements Loadable {
     this.#version += 1;
     this.#value.set(value);
     this.#error.set(undefined);
-    this.#source.store(value);
+    this.#source.store?.(value);
   }
 
   update(change: (value: Value) => Value): void {

@@ -35,6 +35,10 @@ export class UploadsState {
     return this.#uploads().filter(({ owner }) => owner.ownerId === ownerId);
   }
 
+  hasAny(): boolean {
+    return this.#uploads().length > 0;
+  }
+
   add(owner: AttachmentOwner, files: File[]): void {
     for (const file of files) {
       const state = { progress: signal(0), failure: signal(undefined) };

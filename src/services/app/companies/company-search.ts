@@ -17,8 +17,6 @@ export class CompanySearch {
 
   /** The last answer stays until the next arrives, so that the list does not flicker. */
   readonly results = new Query<{ term: string; companies: Company[] }>({
-    stored: undefined,
-    store: () => undefined,
     load: async () => {
       const term = this.#term();
       return {

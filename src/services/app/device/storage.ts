@@ -7,7 +7,7 @@ const store = PHONE_BUILD ? Preferences : new PreferencesWeb();
 
 /**
  * A key's prefix says when it is wiped: `session` at sign-out and on 401, `form` at sign-out and
- * when another account signs in, `device` never.
+ * when another account signs in, `device` never. Signing out asks first if a `form:unsaved:` key exists.
  */
 export type Lifetime = 'device' | 'form' | 'session';
 export type StorageKey = `${Lifetime}:${string}`;
@@ -19,10 +19,7 @@ export class DeviceStorage {
   readonly #closed = new Set<string>();
 
   async load(): Promise<void> {
-    // Once another browser tab has signed out or in, this one must store nothing more.
-    addEventListener('storage', ({ key }) => {
-      if (key?.endsWith('.session:token')) location.reload();
-    });
+    addEventListener('storage', (event) => this.#followOtherTab(event));
     const { keys } = await store.keys();
     await Promise.all(
       keys.map(async (key) => {
@@ -36,6 +33,10 @@ export class DeviceStorage {
   get<Value>(key: StorageKey): Value | undefined {
     const text = this.#texts.get(key);
     return text === undefined ? undefined : (JSON.parse(text) as Value);
+  }
+
+  hasAny(prefix: StorageKey): boolean {
+    return [...this.#texts.keys()].some((key) => key.startsWith(prefix));
   }
 
   async set(key: StorageKey, value: unknown): Promise<void> {
@@ -61,5 +62,13 @@ export class DeviceStorage {
   close(lifetime: Lifetime): Promise<void> {
     this.#closed.add(lifetime);
     return this.wipe(lifetime);
+  }
+
+  #followOtherTab({ key: webKey, newValue }: StorageEvent): void {
+    const key = webKey?.replace('CapacitorStorage.', '') ?? '';
+    // Once another browser tab has signed out or in, this one must store nothing more.
+    if (key === 'session:token') location.reload();
+    else if (newValue === null) this.#texts.delete(key);
+    else this.#texts.set(key, newValue);
   }
 }

@@ -27,11 +27,7 @@ export class BatchComposer {
   readonly #queue = inject(SendQueue);
   readonly #selection = inject(Selection);
 
-  readonly companies = new Query<Company[]>({
-    stored: undefined,
-    store: () => undefined,
-    load: () => this.#lookUp(),
-  });
+  readonly companies = new Query<Company[]>({ load: () => this.#lookUp() });
   readonly form = new Form({
     keepAs: 'discover-review',
     initial: { ...demandModel({}), shared: [] as Identifier[], again: [] as string[] },
@@ -125,12 +121,13 @@ export class BatchComposer {
   #askFor(companies: Company[]): void {
     const needs = sharedNeeds(companies);
     const known = this.#known.startWith(needs);
-    this.form.fields.shared().value.update((typed) =>
-      needs.map((need) => {
-        const value = [...typed, ...known].find(({ kind }) => kind === need.kind)?.value ?? '';
-        return { ...need, value };
+    this.form.amend((model) => ({
+      ...model,
+      shared: needs.map((need) => {
+        const filled = [...model.shared, ...known].find(({ kind }) => kind === need.kind);
+        return { ...need, value: filled?.value ?? '' };
       }),
-    );
+    }));
   }
 
   #refusal(code: 'nobody_to_write_to' | 'try_later'): ApiError {

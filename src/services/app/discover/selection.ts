@@ -14,7 +14,7 @@ type OwnSite = [domain: string, company: Pick<Choice, 'companyId' | 'name'>];
 export class Selection {
   readonly #feedback = inject(Feedback);
   readonly #language = inject(Language);
-  readonly #stored = storedSignal<Choice[]>('form:discover-selection', []);
+  readonly #stored = storedSignal<Choice[]>('form:unsaved:discover-selection', []);
   readonly #ownSites = storedSignal<OwnSite[]>('form:discover-own-sites', []);
   readonly #ownByDomain = computed(() => new Map(this.#ownSites.value()));
   readonly #byKey = computed(() => new Map(this.choices().map((one) => [keyOf(one), one])));

@@ -14,7 +14,8 @@ export function storedSignal<Value>(key: StorageKey, initial: Value): StoredSign
     value,
     set(next) {
       value.set(next);
-      void storage.set(key, next);
+      const isInitial = JSON.stringify(next) === JSON.stringify(initial);
+      void (isInitial ? storage.remove(key) : storage.set(key, next));
     },
   };
 }

@@ -101,7 +101,7 @@ export class FollowUpPage extends RequestScreen {
     // The device's copy of the request, or the kept form, may be older than the last reply.
     effect(() => {
       const [best] = this.#fitting();
-      if (best && !this.chosen()) this.form.fields.kind().value.set(best);
+      if (best && !this.chosen()) this.form.amend((model) => ({ ...model, kind: best }));
     });
   }
 
