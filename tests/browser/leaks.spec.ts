@@ -185,6 +185,30 @@ test('a leak leads to a request, unless no company is to blame', async ({
   await expect(front.getByRole('button', { name: 'Ask what was exposed' })).toHaveCount(0);
 });
 
+test('an unlisted company is added and written to within the Leaks tab', async ({
+  page,
+  front,
+  openAs,
+  server,
+  standIn,
+  user,
+}) => {
+  const [hit] = await giveLeaks(server, standIn, user, [{ name: 'Odd', domain: 'odd.example' }]);
+  await openAs(user, `/leaks/${hit.id}`);
+  await press(front, 'Ask what was exposed');
+  await front.getByRole('link', { name: /Add a company/ }).click();
+  await front.getByLabel('Their privacy e-mail').fill('privacy@odd.example');
+  await expect(page.getByRole('tab', { name: 'Leaks', selected: true })).toBeVisible();
+  await press(front, 'Add and write to it');
+  await expect(page).toHaveURL(/\/leaks\/write\/.+leak=Odd/);
+  await expect(front).toContainText('Articles 15 and 34');
+
+  await page.reload();
+  await press(front, 'Back');
+  await expect(front.getByRole('searchbox')).toBeVisible();
+  await expect(page).toHaveURL(/\/leaks\/write(\?|$)/);
+});
+
 test('weekly checks are switched on, and end with the consent', async ({
   front,
   openAs,

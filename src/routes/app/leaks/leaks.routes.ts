@@ -14,6 +14,11 @@ export const leakRoutes: Routes = [
       (await import('../requests/company/company-search.page.ts')).CompanySearchPage,
   },
   {
+    path: 'add-company',
+    loadComponent: async () =>
+      (await import('../requests/company/add-company.page.ts')).AddCompanyPage,
+  },
+  {
     path: 'write/:companyId',
     loadComponent: async () => (await import('../requests/composer/composer.page.ts')).ComposerPage,
   },

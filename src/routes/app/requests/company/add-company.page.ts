@@ -10,13 +10,14 @@ import { Page } from '../../components/page.ts';
 import { routeParam } from '../../components/route-param.ts';
 import { TextField } from '../../components/text-field.ts';
 import { ContactFields } from '../contact-fields.ts';
+import { writingPaths } from '../writing-paths.ts';
 
 @Component({
   selector: 'app-add-company-page',
   imports: [ContactFields, FormError, IonButton, Page, TextField, TranslocoPipe],
   template: `
-    <app-page back="/requests/new" [heading]="'search.add' | transloco">
-      <form id="add-company" class="stack" novalidate (submit)="$event.preventDefault(); add()">
+    <app-page [back]="paths.search" [heading]="'search.add' | transloco">
+      <form #company class="stack" novalidate (submit)="$event.preventDefault(); add()">
         <p class="soft">{{ 'search.addIntro' | transloco }}</p>
         <app-text-field [field]="form.fields.name" [label]="'search.name' | transloco" />
         <app-contact-fields
@@ -26,7 +27,7 @@ import { ContactFields } from '../contact-fields.ts';
         />
       </form>
       <app-form-error footer [message]="form.error()" />
-      <ion-button footer type="submit" form="add-company" [attr.aria-busy]="form.busy()">
+      <ion-button footer type="submit" [form]="company" [attr.aria-busy]="form.busy()">
         {{ 'search.addAndWrite' | transloco }}
       </ion-button>
     </app-page>
@@ -37,6 +38,7 @@ export class AddCompanyPage {
   readonly #nav = inject(NavController);
   readonly #name = routeParam('q');
 
+  protected readonly paths = writingPaths();
   protected readonly form = new Form({
     keepAs: `add-company:${this.#name}`,
     initial: { name: this.#name, privacyEmail: '', formUrl: '', address: '' },
@@ -46,7 +48,7 @@ export class AddCompanyPage {
   protected async add(): Promise<void> {
     await this.form.submit(async (input) => {
       const { id } = await this.#companies.add(input);
-      await this.#nav.navigateForward(['/requests/new', id], {
+      await this.#nav.navigateForward([this.paths.search, id], {
         replaceUrl: true,
         queryParams: { q: null },
         queryParamsHandling: 'merge',

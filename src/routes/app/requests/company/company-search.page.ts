@@ -10,12 +10,13 @@ import { CompanyLabel } from '../../components/company-label.ts';
 import { Page } from '../../components/page.ts';
 import { routeParam } from '../../components/route-param.ts';
 import { SearchBox } from '../../components/search-box.ts';
+import { writingPaths } from '../writing-paths.ts';
 
 @Component({
   selector: 'app-company-search-page',
   imports: [CompanyLabel, IonIcon, Page, RouterLink, SearchBox, TranslocoPipe],
   template: `
-    <app-page back="/requests" [heading]="'search.title' | transloco" [data]="[search.results]">
+    <app-page [back]="paths.tab" [heading]="'search.title' | transloco" [data]="[search.results]">
       <app-search-box top [label]="'search.label' | transloco" [(text)]="search.text" />
       @if (search.results.value(); as results) {
         <section class="stack tight">
@@ -42,8 +43,8 @@ import { SearchBox } from '../../components/search-box.ts';
             }
             <a
               class="row"
-              routerLink="/requests/add-company"
               queryParamsHandling="merge"
+              [routerLink]="paths.add"
               [queryParams]="{ q: results.term || null }"
             >
               <ion-icon [icon]="addIcon" aria-hidden="true" />
@@ -65,6 +66,7 @@ export class CompanySearchPage {
 
   protected readonly addIcon = addCircleOutline;
   protected readonly companies = inject(CompaniesState);
+  protected readonly paths = writingPaths();
   protected readonly search = new CompanySearch(
     routeParam('q') || this.#storage.get('form:company-search'),
   );

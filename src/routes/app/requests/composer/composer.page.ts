@@ -29,6 +29,7 @@ import { TextField } from '../../components/text-field.ts';
 import { ContactFields } from '../contact-fields.ts';
 import { LetterSection } from '../letter-section.ts';
 import { NoAddressNote } from '../no-address-note.ts';
+import { writingPaths } from '../writing-paths.ts';
 import { DemandFields } from './demand-fields.ts';
 import { IdentifierFields } from './identifier-fields.ts';
 
@@ -75,7 +76,7 @@ export class ComposerPage {
   protected readonly source = this.draftId ? this.#draft : this.#company;
   readonly #queueUrl = routeParam('from') === 'queue' ? '/requests/queue' : undefined;
   protected readonly back =
-    this.#queueUrl ?? (this.draftId ? `${requestPath(this.draftId)}/send` : '/requests/new');
+    this.#queueUrl ?? (this.draftId ? `${requestPath(this.draftId)}/send` : writingPaths().search);
 
   protected readonly composer = new Composer(
     `composer:${this.draftId || this.#companyId}:${this.#wishes.type}:${this.#wishes.leak}`,
