@@ -25,6 +25,26 @@ test('a draft keeps the address that the user gave, until they remove it', async
   expect((await stored(user, draft)).recipient.email).toBe('privacy@example.com');
 });
 
+test('the labels in a saved draft change language with its letter', async ({
+  user,
+  openAs,
+  front,
+}) => {
+  const identifiers = ['Date of birth: 1 February 1990', 'Phone number: 123', 'Card: 7'];
+  const draft = await draftRequest(user, { identifiers, language: 'en' });
+  await openAs(user, `/requests/${draft.id}/edit`);
+  await expect(front.getByLabel('Date of birth')).toHaveValue('1990-02-01');
+  await front.getByLabel('Language of the letter').selectOption('de');
+  await expect(front.getByText('Geburtsdatum')).toBeVisible();
+  await press(front, 'Save draft');
+  await expect(front.getByRole('heading', { name: 'Send the letter' })).toBeVisible();
+  expect((await stored(user, draft)).identifiers).toEqual([
+    'Geburtsdatum: 1. Februar 1990',
+    'Telefonnummer: 123',
+    'Card: 7',
+  ]);
+});
+
 test('a letter that changed after it was opened is offered for sending again', async ({
   user,
   openAs,

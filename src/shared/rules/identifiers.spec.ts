@@ -1,7 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { letterTextsOf } from '../../services/server/letter-texts.ts';
-import { freeIdentifier, identifierLines, startingIdentifiers, withEmails } from './identifiers.ts';
+import { LETTER_LANGUAGES } from '../letters/letter-texts.ts';
+import {
+  freeIdentifier,
+  identifierLines,
+  startingIdentifiers,
+  withEmails,
+  withoutLabel,
+} from './identifiers.ts';
 
 const english = letterTextsOf('en');
 const known = {
@@ -53,4 +60,37 @@ test('what the user types stays as it is', async () => {
       ).toEqual([value, `Card: ${value}`]);
     }),
   );
+});
+
+test.for(LETTER_LANGUAGES)(
+  'a line saved in %s is read back as what was typed',
+  async (language) => {
+    const texts = letterTextsOf(language);
+    const days = fc
+      .date({ min: new Date('1900-01-01'), max: new Date('2026-12-31'), noInvalidDate: true })
+      .map((date) => date.toISOString().slice(0, 10));
+    await fc.assert(
+      fc.property(days, (birthdate) => {
+        const values = {
+          birthdate,
+          address: 'Weg 1, Bonn',
+          phone: '1',
+          customerNumber: 'A: 2',
+          username: 'anna',
+          other: 'Card: 7',
+        };
+        const typed = Object.entries(values).map(([kind, value]) => ({
+          ...need(kind, false),
+          value,
+        }));
+        const saved = identifierLines(texts, typed).map(freeIdentifier);
+        expect(saved.map((one) => withoutLabel(texts, one))).toEqual(typed);
+      }),
+    );
+  },
+);
+
+test('a date of birth in the user’s own words stays as it is', () => {
+  const line = freeIdentifier('Date of birth: spring 1990');
+  expect(withoutLabel(english, line)).toEqual(line);
 });

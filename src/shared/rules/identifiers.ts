@@ -1,3 +1,4 @@
+import type { Day } from '../../utils/day.ts';
 import { formatDay } from '../../utils/format.ts';
 import type { IdentifierKind, NeededIdentifier } from '../contracts/companies.contract.ts';
 import { daySchema, emailSchema } from '../contracts/fields.ts';
@@ -10,6 +11,8 @@ export interface Identifier extends NeededIdentifier {
 
 /** What is the same at every company, and so is typed only once. */
 export const PERSONAL_KINDS = ['address', 'birthdate', 'phone'] as const;
+
+const LABELLED_KINDS = [...PERSONAL_KINDS, 'customerNumber', 'username'] as const;
 
 export function freeIdentifier(value: string): Identifier {
   const kind = emailSchema.safeParse(value).success ? 'email' : 'other';
@@ -49,4 +52,25 @@ export function identifierLines(texts: LetterTexts, identifiers: readonly Identi
   return identifiers
     .filter(({ value }) => value.trim())
     .map((identifier) => lineOf(texts, identifier));
+}
+
+/** The day that `formatDay` writes as this text. */
+function dayWrittenAs(language: string, text: string): Day | undefined {
+  const year = /\d{4}/.exec(text)?.[0] ?? '';
+  const date = /\d+/.exec(text.replace(year, ''))?.[0].padStart(2, '0') ?? '';
+  return Array.from({ length: 12 }, (_, at) => `${year}-${String(at + 1).padStart(2, '0')}-${date}`)
+    .filter((day) => daySchema.safeParse(day).success)
+    .find((day) => formatDay(language, day) === text);
+}
+
+/** A draft stores lines. One that was labelled in these texts is a field of its kind again. */
+export function withoutLabel(texts: LetterTexts, identifier: Identifier): Identifier {
+  const { value: line } = identifier;
+  const candidates = LABELLED_KINDS.map((kind) => {
+    const text = line.slice(lineOf(texts, { ...identifier, kind, value: '' }).length);
+    const value = kind === 'birthdate' ? dayWrittenAs(texts.language, text) : text;
+    return { ...identifier, kind, value: value ?? '' };
+  });
+  const isFree = identifier.kind === 'other' && identifier.label === null;
+  return candidates.find((one) => isFree && one.value && lineOf(texts, one) === line) ?? identifier;
 }

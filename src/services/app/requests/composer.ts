@@ -8,7 +8,7 @@ import type { RequestDetail } from '../../../shared/contracts/requests.contract.
 import type { LetterTexts } from '../../../shared/letters/letter-texts.ts';
 import { requestLetter } from '../../../shared/letters/request-letter.ts';
 import { channelsFor } from '../../../shared/rules/channels.ts';
-import { identifierLines } from '../../../shared/rules/identifiers.ts';
+import { identifierLines, withoutLabel } from '../../../shared/rules/identifiers.ts';
 import { withContact } from '../../../shared/rules/recipient.ts';
 import { senderOf } from '../../../shared/rules/sender.ts';
 import { AccountState } from '../account/account.state.ts';
@@ -61,6 +61,7 @@ export class Composer {
       untracked(() => this.form.prefill(model));
       prefilling.destroy();
     });
+    this.#readSavedLabels();
   }
 
   readonly render = (texts: LetterTexts): Letter => {
@@ -90,6 +91,19 @@ export class Composer {
       await this.#known.remember(identifiers);
     });
     return draft;
+  }
+
+  /** So that a draft's labels change language with its letter. */
+  #readSavedLabels(): void {
+    const savedIn = letterTextsIn(() => this.composition()?.model.language);
+    effect(() => {
+      const texts = savedIn();
+      if (!texts) return;
+      this.form.amend((model) => ({
+        ...model,
+        identifiers: model.identifiers.map((identifier) => withoutLabel(texts, identifier)),
+      }));
+    });
   }
 
   #body(): unknown {
