@@ -1,6 +1,8 @@
 import { addDays } from '../../../src/utils/day.ts';
 import { expect, expectAccessible, test } from '../../support/browser.ts';
+import { addClaim, EXTERNAL, joinClaim } from '../../support/claims.ts';
 import { ok } from '../../support/client.ts';
+import { draftComplaint, filedComplaint } from '../../support/complaints.ts';
 import { button } from '../../support/locators.ts';
 import { customCompany, recordReply, sentRequest, takeStep } from '../../support/requests.ts';
 
@@ -125,4 +127,33 @@ test('schedules the soonest 60, none in the past, and a tap opens the request', 
   await page.goto('/');
   await expect(page).toHaveURL(`/requests/${requests[0].id}`);
   await expect.poll(() => times(phone)).toHaveLength(60);
+});
+
+test('complaints and claims remind too, until nothing is left to do', async ({
+  server,
+  openAs,
+  phone,
+}) => {
+  const user = await server.signUp({ ...BERLIN, country: 'AT' });
+  const draft = await draftComplaint(server, user);
+  const filed = await filedComplaint(server, user);
+  const claim = await addClaim(server, { ...EXTERNAL, countries: ['AT'], closesAt: '2027-03-30' });
+  const participation = await joinClaim(user, claim);
+  phone.notifications.permission = 'granted';
+  await openAs(user);
+  const days = () => times(phone).map((time) => time.slice(0, 10));
+  await expect
+    .poll(days)
+    .toEqual(['2027-03-22', '2027-03-23', '2027-03-29', '2027-06-21', addDays(draft.fileBy, -30)]);
+  expect(phone.notifications.pending.slice(2)).toMatchObject([
+    { title: claim.title, body: 'To do: register with the organiser' },
+    { title: filed.companyName, body: expect.stringContaining('No news on your complaint') },
+    { title: draft.companyName, body: expect.stringMatching(/^File your complaint by .+ 2028/) },
+  ]);
+
+  await ok(user.patch(`/participations/${participation.id}`, { registered: true }));
+  await ok(user.post(`/complaints/${filed.id}/resolve`, {}));
+  await takeStep(user, { id: draft.requestId }, 'close');
+  await phone.resume();
+  await expect.poll(days).toEqual([]);
 });

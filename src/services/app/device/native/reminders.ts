@@ -1,10 +1,10 @@
 import { computed, effect, inject, untracked } from '@angular/core';
 import { Router } from '@angular/router';
-import type { RequestItem } from '../../../../shared/contracts/requests.contract.ts';
-import { remindersFor } from '../../../../shared/rules/reminders.ts';
 import { startOfDay } from '../../../../utils/day.ts';
 import { HOUR } from '../../../../utils/instant.ts';
 import { AccountState } from '../../account/account.state.ts';
+import { ClaimsState } from '../../claims/claims.state.ts';
+import { ComplaintsState } from '../../complaints/complaints.state.ts';
 import { Language } from '../../language.ts';
 import { RequestsState } from '../../requests/requests.state.ts';
 import { AppState } from '../app-state.ts';
@@ -13,24 +13,17 @@ import {
   onNotificationTap,
   removeShownNotifications,
   replaceNotifications,
-  type PlannedNotification,
 } from './notifications.ts';
+import { claimReminders, complaintReminders, requestReminders } from './reminder-plan.ts';
 
 const MORNING = 9 * HOUR;
 
-function plan(request: RequestItem, timeZone: string, language: Language): PlannedNotification[] {
-  return remindersFor(request).map(({ kind, day }) => ({
-    title: request.brand ?? request.companyName,
-    body: language.translate(`device.reminder.${kind}`),
-    at: new Date(startOfDay(day, timeZone).getTime() + MORNING),
-    path: `/requests/${request.id}`,
-  }));
-}
-
-/** Keeps the phone's notifications in step with the requests, the setting and who is signed in. */
+/** Keeps the phone's notifications in step with the records, the setting and who is signed in. */
 export function scheduleReminders(): void {
   const account = inject(AccountState).query;
   const requests = inject(RequestsState).list;
+  const complaints = inject(ComplaintsState).list;
+  const { participations } = inject(ClaimsState);
   const permission = inject(NotificationPermission);
   const language = inject(Language);
   const router = inject(Router);
@@ -39,8 +32,18 @@ export function scheduleReminders(): void {
   const planned = computed(() => {
     const user = account.value();
     if (!user?.remindersOn) return [];
-    if (permission.state() !== 'granted') return undefined;
-    return requests.value()?.flatMap((request) => plan(request, user.timeZone, language));
+    const all = requests.value();
+    if (permission.state() !== 'granted' || !all) return undefined;
+    return [
+      ...all.flatMap((one) => requestReminders(one, language)),
+      ...(complaints.value() ?? []).flatMap((one) => complaintReminders(one, all, language)),
+      ...(participations.value() ?? []).flatMap((one) =>
+        claimReminders(one, user.timeZone, language),
+      ),
+    ].map(({ day, ...notification }) => ({
+      ...notification,
+      at: new Date(startOfDay(day, user.timeZone).getTime() + MORNING),
+    }));
   });
   let lastChange = Promise.resolve();
   effect(() => {
@@ -50,10 +53,11 @@ export function scheduleReminders(): void {
     lastChange = lastChange.then(replace, replace);
   });
 
-  // Another device may have changed a request, and the system's settings the permission.
+  // Another device may have changed a record, and the system's settings the permission.
   const refresh = (): void => {
     void permission.update('check');
-    if (account.value()) for (const query of [account, requests]) void query.refresh();
+    if (!account.value()) return;
+    for (const query of [account, requests, complaints, participations]) void query.refresh();
   };
   inject(AppState).resumed.subscribe(refresh);
   const userId = computed(() => account.value()?.id);

@@ -1,0 +1,59 @@
+import type { ComplaintItem } from '../../../../shared/contracts/complaints.contract.ts';
+import type { Participation } from '../../../../shared/contracts/participations.contract.ts';
+import type { RequestItem } from '../../../../shared/contracts/requests.contract.ts';
+import { warningDay } from '../../../../shared/rules/complaint-grounds.ts';
+import { reminderDays, standingOf } from '../../../../shared/rules/participation-steps.ts';
+import { remindersFor } from '../../../../shared/rules/reminders.ts';
+import { canEscalate } from '../../../../shared/rules/request-moves.ts';
+import { dayAt } from '../../../../utils/day-at.ts';
+import type { Day } from '../../../../utils/day.ts';
+import { formatDay } from '../../../../utils/format.ts';
+import type { Language } from '../../language.ts';
+import type { PlannedNotification } from './notifications.ts';
+
+type Reminder = Omit<PlannedNotification, 'at'> & { day: Day };
+
+export function requestReminders(request: RequestItem, language: Language): Reminder[] {
+  return remindersFor(request).map(({ kind, day }) => ({
+    day,
+    title: request.brand ?? request.companyName,
+    body: language.translate(`device.reminder.${kind}`),
+    path: `/requests/${request.id}`,
+  }));
+}
+
+/** A draft whose request has moved on has no time limit left to meet. */
+export function complaintReminders(
+  { id, requestId, brand, companyName, fileBy, chaseFrom }: ComplaintItem,
+  requests: RequestItem[],
+  language: Language,
+): Reminder[] {
+  const about = { title: brand ?? companyName, path: `/requests/complaints/${id}` };
+  if (chaseFrom)
+    return [{ ...about, day: chaseFrom, body: language.translate('device.reminder.chase') }];
+  if (!fileBy || !requests.some((one) => one.id === requestId && canEscalate(one))) return [];
+  const values = { day: formatDay(language.current(), fileBy) };
+  return [
+    {
+      ...about,
+      day: warningDay(fileBy),
+      body: language.translate('device.reminder.fileBy', values),
+    },
+  ];
+}
+
+export function claimReminders(
+  participation: Participation,
+  timeZone: string,
+  language: Language,
+): Reminder[] {
+  const { claim, consentAt } = participation;
+  return [...new Set(reminderDays(dayAt(new Date(consentAt), timeZone), claim.closesAt))]
+    .filter((day) => standingOf(participation, day) === 'toRegister')
+    .map((day) => ({
+      day,
+      title: claim.title,
+      body: language.translate('claims.standing.toRegister'),
+      path: `/claims/${claim.id}`,
+    }));
+}
