@@ -2,7 +2,9 @@ import { provideAppInitializer, type EnvironmentProviders, type Provider } from 
 import { RouteReuseStrategy } from '@angular/router';
 import { AngularDelegate, ConfigToken } from '@ionic/angular/common';
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
+import { NavController } from '@ionic/angular/nav-controller';
 import { initialize, type IonicConfig } from '@ionic/core/components';
+import { HistoryNavController } from './history-nav-controller.ts';
 
 const CONFIG: IonicConfig = { focusManagerPriority: ['heading', 'content'] };
 
@@ -11,6 +13,7 @@ export function provideIonic(): (Provider | EnvironmentProviders)[] {
   return [
     AngularDelegate,
     { provide: ConfigToken, useValue: CONFIG },
+    { provide: NavController, useClass: HistoryNavController },
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     provideAppInitializer(() => {
       document.documentElement.classList.add('ion-ce');
