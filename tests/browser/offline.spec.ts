@@ -128,6 +128,7 @@ test('signing out in one browser tab signs the other out too', async ({
   const other = await context.newPage();
   await other.goto('/profile');
   await other.getByRole('button', { name: 'Sign out' }).click();
+  await other.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(other).toHaveURL(/welcome/);
   await expect(page).toHaveURL(/welcome/);
   expect(await stored(page)).not.toContain('Keep me');
