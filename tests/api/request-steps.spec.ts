@@ -100,6 +100,14 @@ describe('a reply', () => {
     },
   );
 
+  it('that is older than the last one changes nothing, and can be taken back', async () => {
+    const request = await recordReply(user, await sent(), 'refused', { repliedAt: '2027-04-01' });
+    const after = await recordReply(user, request, 'answered', { repliedAt: '2027-03-20' });
+    expect(after).toMatchObject({ status: 'refused', repliedAt: '2027-04-01' });
+    expect(types(after)).toEqual(['created', 'sent', 'refused', 'answered']);
+    expect(await step(request, 'undo')).toEqual(request);
+  });
+
   it('is recorded once, and undone once, however often the call is repeated', async () => {
     const request = await sent();
     const post = () =>

@@ -2,7 +2,7 @@ import { addDays, daysBetween, type Day } from '../../utils/day.ts';
 import type { RequestEvent, RequestProgress } from '../contracts/requests.contract.ts';
 import { destinationOf } from './channels.ts';
 import { dueDate, isLegallyLate, legalDeadline, type IsHoliday } from './deadlines.ts';
-import { statusAfter, type RequestAction } from './request-moves.ts';
+import { statusAfter, type ReplyKind, type RequestAction } from './request-moves.ts';
 
 type ReplyEvent = Extract<RequestEvent, { type: 'reply' }>;
 
@@ -38,33 +38,53 @@ function actionOf(event: RequestEvent): RequestAction {
   return event.type === 'reply' ? event.kind : ACTIONS[event.type];
 }
 
-function afterReply(before: RequestProgress, event: ReplyEvent): Partial<RequestProgress> {
+/** These two say nothing on the request itself, so any other reply outranks them. */
+function isInterim(kind: ReplyKind): boolean {
+  return kind === 'acknowledged' || kind === 'extension';
+}
+
+/** One that is not `isNews` was recorded after a reply that came later, and must not hide that. */
+function afterReply(
+  before: RequestProgress,
+  event: ReplyEvent,
+  isNews: boolean,
+): Partial<RequestProgress> {
   const { kind, day, reason, late } = event;
+  const { status, lastReply: known, repliedAt } = before;
   const lastReply = { kind, day, reason, late };
-  const news = { lastReply, repliedAt: day, followedUpAt: null, identityAskedAt: null };
+  const news = isNews ? { lastReply, followedUpAt: null, identityAskedAt: null } : {};
   switch (kind) {
     case 'acknowledged':
-      return { lastReply: before.lastReply ?? lastReply };
+      return { lastReply: known ?? lastReply };
     case 'extension': {
-      // Recorded after an answer or a refusal, it must not hide them.
-      const heard = before.repliedAt === null ? { lastReply } : {};
-      return late ? { ...heard, status: before.status } : { ...heard, extended: true };
+      const heard = repliedAt === null && isNews ? { lastReply } : {};
+      return late ? { ...heard, status } : { ...heard, extended: true };
     }
     case 'id_requested':
-      return { ...news, repliedAt: before.repliedAt, identityAskedAt: day };
+      return isNews ? { ...news, identityAskedAt: day } : {};
     case 'use_form':
-      return { ...news, repliedAt: before.repliedAt };
+      return news;
     default:
-      return { ...news, missing: null };
+      if (day < (repliedAt ?? day)) return { status };
+      return {
+        ...(known && isInterim(known.kind) && { lastReply }),
+        ...news,
+        repliedAt: day,
+        missing: null,
+      };
   }
 }
 
-function changeBy(before: RequestProgress, event: RequestEvent): Partial<RequestProgress> {
+function changeBy(
+  before: RequestProgress,
+  event: RequestEvent,
+  newsAt: Day,
+): Partial<RequestProgress> {
   switch (event.type) {
     case 'sent':
       return { sentAt: event.day, receivedAt: event.receivedAt, channel: event.channel };
     case 'reply':
-      return afterReply(before, event);
+      return afterReply(before, event, event.day >= newsAt);
     case 'checklist': {
       const complete = event.missing.length === 0 && before.status !== 'escalated';
       return { missing: event.missing, ...(complete && { status: 'answered' }) };
@@ -95,6 +115,7 @@ export function progressOf(
 ): RequestProgress {
   let progress = UNSENT;
   let destination: string | null = null;
+  let newsAt: Day = '';
   for (const event of timeline) {
     const action = actionOf(event);
     const status = statusAfter(progress, action);
@@ -103,7 +124,9 @@ export function progressOf(
     progress =
       action === 'bounced'
         ? { ...UNSENT, bounced: [...progress.bounced, destination ?? ''] }
-        : withDeadlines({ ...progress, status, ...changeBy(progress, event) }, isHoliday);
+        : withDeadlines({ ...progress, status, ...changeBy(progress, event, newsAt) }, isHoliday);
+    if (event.type === 'sent') newsAt = '';
+    if (event.type === 'reply' && !isInterim(event.kind) && event.day > newsAt) newsAt = event.day;
   }
   return progress;
 }
@@ -112,6 +135,17 @@ export function progressOf(
 export function currentAttempt<Event extends RequestEvent>(timeline: readonly Event[]): Event[] {
   const start = timeline.findLastIndex(({ type }) => type === 'sent');
   return start < 0 ? [] : timeline.slice(start);
+}
+
+/** For reading: a reply that was recorded late stands before those that came after it. */
+export function withRepliesByDay<Event extends RequestEvent>(timeline: readonly Event[]): Event[] {
+  const shown: Event[] = [];
+  for (const event of timeline) {
+    const isLater = (other: Event): boolean => other.type === 'reply' && other.day > event.day;
+    const next = event.type === 'reply' ? currentAttempt(shown).find(isLater) : undefined;
+    shown.splice(next ? shown.indexOf(next) : shown.length, 0, event);
+  }
+  return shown;
 }
 
 /**

@@ -12,6 +12,7 @@ import { followUpLetter } from '../../../../shared/letters/follow-up-letter.ts';
 import type { LetterTexts } from '../../../../shared/letters/letter-texts.ts';
 import { destinationOf } from '../../../../shared/rules/channels.ts';
 import { undoableStep } from '../../../../shared/rules/request-moves.ts';
+import { withRepliesByDay } from '../../../../shared/rules/request-progress.ts';
 import { DayPipe } from '../../components/day.pipe.ts';
 import { LetterPreview } from '../../components/letter-preview.ts';
 
@@ -32,8 +33,9 @@ export class RequestTimeline {
   protected readonly destinationOf = destinationOf;
   /** A letter that was entered after it had been sent starts with its sending. */
   protected readonly events = computed(() => {
-    const [created, ...later] = this.request().timeline;
-    return later.some(({ day }) => created && day < created.day) ? later : this.request().timeline;
+    const timeline = withRepliesByDay(this.request().timeline);
+    const [created, ...later] = timeline;
+    return later.some(({ day }) => created && day < created.day) ? later : timeline;
   });
   protected readonly undoable = computed(() => undoableStep(this.request().timeline));
   protected readonly reading = signal<string | undefined>(undefined);
