@@ -42,6 +42,17 @@ describe('the text', () => {
     });
   });
 
+  it('says that a demand for ID is open or contested, until the user meets it', async () => {
+    const request = await overdueRequest(server, user, { sentAt: '2027-01-01' });
+    await recordReply(user, request, 'id_requested', { repliedAt: '2027-01-05' });
+    const draft = await draftComplaint(server, user, { requestId: request.id });
+    expect(draft.text).toMatch(/expired on.*I have not supplied.*without a pause.*12\(6\)/);
+    await takeStep(user, request, 'follow-ups', { kind: 'id_copy', sentAt: '2027-01-06' });
+    expect((await read(draft)).text).toMatch(/6 January 2027 I objected[^]*I have not supplied/);
+    await takeStep(user, request, 'identity', { answeredAt: '2027-01-08' });
+    expect((await read(draft)).text).not.toMatch(/I have not supplied|without a pause/);
+  });
+
   it('answers each reason for a refusal in its own words', async () => {
     const grounds = new Set();
     for (const reason of REFUSAL_REASONS) {

@@ -54,6 +54,13 @@ function objectionKeys({ objection, type, grounds }: ComplaintFacts): string[] {
   return [`complaint.objection.${isBesideThePoint ? 'retention_other' : objection}`];
 }
 
+/** Such a query may stop the clock (EDPB Guidelines 01/2022, para. 159), so it must not be hidden. */
+function queryKeys({ openQuery, grounds, waitUntil }: ComplaintFacts): string[] {
+  if (!openQuery) return [];
+  const isUnanswered = grounds.includes('silence') || waitUntil !== null;
+  return ['complaint.query.open', ...(isUnanswered ? ['complaint.query.no_pause'] : [])];
+}
+
 function reasons(texts: LetterTexts, { facts, authority }: ComplaintContent): Block[] {
   const { grounds, knownAt, missing, date } = facts;
   const values = {
@@ -62,11 +69,14 @@ function reasons(texts: LetterTexts, { facts, authority }: ComplaintContent): Bl
     day: formatDay(texts.language, knownAt ?? date),
   };
   if (grounds.length === 0) {
-    return [
-      paragraph(texts, [`complaint.ground.${facts.waitUntil ? 'pending' : 'review'}`], values),
-    ];
+    const key = `complaint.ground.${facts.waitUntil ? 'pending' : 'review'}`;
+    return [paragraph(texts, [key, ...queryKeys(facts)], values)];
   }
-  const keys = [...grounds.map((ground) => `complaint.ground.${ground}`), ...objectionKeys(facts)];
+  const keys = [
+    ...grounds.map((ground) => `complaint.ground.${ground}`),
+    ...objectionKeys(facts),
+    ...queryKeys(facts),
+  ];
   const fileBy = lastDayToFile(authority, facts);
   const inTime = fileBy && date <= fileBy ? ['complaint.in_time'] : [];
   return [

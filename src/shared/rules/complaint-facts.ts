@@ -10,7 +10,7 @@ import { currentAttempt } from './request-progress.ts';
 export interface Happening {
   id: string;
   day: Day;
-  kind: 'sent' | 'follow_up' | 'identity' | 'extension_undated' | ReplyKind;
+  kind: 'sent' | 'follow_up' | 'identity' | 'identity_contested' | 'extension_undated' | ReplyKind;
 }
 
 export type Evidence = { id: string } & (
@@ -34,6 +34,9 @@ function happeningsIn(event: RequestEvent): Happening[] {
   const { id, day, type } = event;
   if (type === 'reply')
     return [{ id, day, kind: event.undated ? 'extension_undated' : event.kind }];
+  if (type === 'follow_up' && event.facts.kind === 'id_copy') {
+    return [{ id, day, kind: 'identity_contested' }];
+  }
   return type === 'sent' || type === 'follow_up' || type === 'identity'
     ? [{ id, day, kind: type }]
     : [];

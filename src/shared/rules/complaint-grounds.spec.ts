@@ -73,6 +73,19 @@ describe('what a complaint alleges', () => {
     expect(allegationsOf(events, DEADLINE, '2027-05-01').objection).toBe(objection);
   });
 
+  const asked = reply('id_requested', '2027-03-15');
+  const met = { type: 'identity', day: '2027-03-15' };
+  it.each([
+    [true, [asked, reply('acknowledged', '2027-03-16')]],
+    [true, [asked, met, { ...asked }]],
+    [true, [asked, reply('refused', '2027-03-12')]],
+    [false, [asked, met]],
+    [false, [asked, met, reply('id_requested', '2027-03-12')]],
+    [false, [reply('refused', '2027-03-20'), asked]],
+  ])('finds an open demand for ID: %s (%#)', (expected, events) => {
+    expect(allegationsOf(events, DEADLINE, '2027-05-01').openQuery).toBe(expected);
+  });
+
   it('does not date a refusal back to an earlier answer', () => {
     const events = [reply('answered', '2027-03-20'), reply('refused', '2027-05-01')];
     expect(allegationsOf(events, DEADLINE, '2027-06-01').knownAt).toBe('2027-05-01');

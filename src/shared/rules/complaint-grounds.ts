@@ -28,11 +28,22 @@ export interface Allegations {
   grounds: Ground[];
   /** What the company said in its defence. */
   objection: Reply['reason'];
+  /** The company's last word was a demand for ID or details, which the user has not met. */
+  openQuery?: boolean;
   missing: ChecklistItem[];
   /** When the user learned of the infringement. */
   knownAt: Day | null;
   /** Without an answer, the first day on which the company may be called late. */
   waitUntil: Day | null;
+}
+
+function hasOpenQuery(events: readonly RequestEvent[], replies: Reply[]): boolean {
+  const last = replies.findLast(({ kind }) => kind !== 'acknowledged' && kind !== 'extension');
+  if (last?.kind !== 'id_requested') return false;
+  return !events.some(
+    ({ type, day }, index) =>
+      type === 'identity' && (day > last.day || (day === last.day && index > events.indexOf(last))),
+  );
 }
 
 /** What a complaint of this day may allege. `events` are those since the request was sent. */
@@ -66,6 +77,7 @@ export function allegationsOf(
   return {
     grounds,
     objection: defence ? (OBJECTIONS[defence.kind] ?? defence.reason) : null,
+    openQuery: hasOpenQuery(events, replies),
     missing: missing ?? [],
     knownAt: grounds.length === 0 ? null : late || !firstFaulty ? firstLateDay : firstFaulty.day,
     waitUntil: late || answer ? null : firstLateDay,
