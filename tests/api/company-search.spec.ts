@@ -17,6 +17,8 @@ describe('on the starter list', () => {
     await addCompany(server, { slug: 'broker', name: 'Sparkassen Broker AG & Co. KG' });
     await addCompany(server, { slug: 'stadtwerke', name: 'Stadtwerke Würzburg GmbH' });
     await addCompany(server, { slug: 'rides', name: 'Łódź Rides Sp. z o.o.' });
+    await addCompany(server, { slug: 'vw-bank', name: 'Volkswagen Financial Services AG' });
+    await addCompany(server, { slug: 'cars', name: 'Volkswagen AG' });
   });
 
   it.each([
@@ -41,6 +43,11 @@ describe('on the starter list', () => {
     ['my netflix account', 'FR', 'netflix'],
     ['https://accounts.spotify.com/login?next=x', 'FR', 'spotify'],
     ['PayPal <service@paypal.de>', 'DE', 'paypal'],
+    ['fb', 'FR', 'facebook'],
+    ['yt', 'FR', 'google'],
+    ['VW', 'DE', 'cars'],
+    ['vw financial', 'DE', 'vw-bank'],
+    ['vfs', 'DE', undefined],
     ['GmbH', 'DE', undefined],
     ['Inc.', 'DE', undefined],
     ['Unheard Of Inc.', 'DE', undefined],

@@ -7,7 +7,7 @@ export type Matches = Map<Listing, { score: number; shown: string }>;
 type Scores = Partial<Record<Place, number>>;
 
 export const SAME_NAME = 115;
-const EXACT: Scores = { whole: SAME_NAME, start: 80, inside: 58 };
+const EXACT: Scores = { whole: SAME_NAME, start: 80, inside: 58, short: 46 };
 const PREFIX: Scores = { whole: 60, start: 60, inside: 36 };
 const TYPO: Scores = { whole: 64, start: 48, inside: 30 };
 /** A shorter word is one slip away from a part of too many names. */
@@ -69,7 +69,7 @@ function collectTypos(matches: Matches, index: NameIndex, term: string, scores: 
 export function matchTerm(
   index: NameIndex,
   term: string,
-  { places = ['whole', 'start', 'inside'] as Place[], prefix = true, typos = true } = {},
+  { places = Object.keys(EXACT) as Place[], prefix = true, typos = true } = {},
 ): Matches {
   const only = (scores: Scores): Scores =>
     Object.fromEntries(places.map((place) => [place, scores[place]]));

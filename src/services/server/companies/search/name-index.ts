@@ -1,12 +1,13 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Listing } from './listing.ts';
+import { shortFormsOf } from './short-forms.ts';
 import { nameWords, runsOf, termOf } from '../../../../utils/words.ts';
 
 const MAX_JOINED_WORDS = 3;
 const LEGAL_NAME = 2;
 
-/** How much of a name a term covers. */
-export type Place = 'whole' | 'start' | 'inside';
+/** How much of a name a term covers, unless it is a short form. */
+export type Place = 'whole' | 'start' | 'inside' | 'short';
 
 /** One of the names that a company goes by. */
 export interface Name {
@@ -62,9 +63,14 @@ export function indexNames(index: NameIndex, listing: Listing): void {
       isOwn: remoteness <= LEGAL_NAME,
       length: whole.length,
     };
+    const post = (term: string, place: Place): void => {
+      (index.fetch(term, () => ({}))[place] ??= []).push(name);
+    };
     for (const { start, items } of runsOf(words, MAX_JOINED_WORDS)) {
-      const place = start > 0 ? 'inside' : items.length < words.length ? 'start' : 'whole';
-      (index.fetch(termOf(items), () => ({}))[place] ??= []).push(name);
+      post(termOf(items), start > 0 ? 'inside' : items.length < words.length ? 'start' : 'whole');
     }
+    // Any few letters shorten some obscure name, which nobody calls by them.
+    const isWellKnown = listing.popularity > 0 && text === shown;
+    if (isWellKnown) for (const short of shortFormsOf(words)) post(short, 'short');
   }
 }

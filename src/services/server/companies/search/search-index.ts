@@ -11,6 +11,7 @@ import {
   type Matches,
 } from './matching.ts';
 import { createNameIndex, indexNames, labelOf } from './name-index.ts';
+import { shortFormInSlug } from './short-forms.ts';
 import { hostOf, indexSites, type SiteIndex } from './site-index.ts';
 import { isLegalForm, nameTerm, nameWords, termOf, wordsOf } from '../../../../utils/words.ts';
 
@@ -22,6 +23,8 @@ const SAME_SITE = SAME_NAME + 40;
 const SAME_HOST = SAME_SITE + 40;
 /** A country that the query names counts for more than a closer spelling. */
 const NAMED_COUNTRY = 25;
+/** Taken off where the query's first word had to be spelt out. */
+const SHORTENED = 20;
 
 export interface Hit {
   company: Company;
@@ -33,12 +36,16 @@ export class SearchIndex {
   readonly #names = createNameIndex();
   /** With the legal form, which tells Deutsche Telekom AG from the brand of that name. */
   readonly #legalNames = new Map<string, Listing[]>();
+  readonly #longForms = new Map<string, Set<string>>();
 
   add(listing: Listing): void {
     indexNames(this.#names, listing);
     indexSites(this.sites, listing);
     const legalName = termOf(wordsOf(listing.company.name));
     this.#legalNames.set(legalName, [...(this.#legalNames.get(legalName) ?? []), listing]);
+    const form = shortFormInSlug(listing.company);
+    if (form)
+      this.#longForms.set(form.short, new Set(this.#longForms.get(form.short)).add(form.word));
   }
 
   search(query: string, country: string | null): Hit[] {
@@ -98,7 +105,10 @@ export class SearchIndex {
     }
     // What looks like a legal form ends the name, or is its next word half typed: `deutsche sp`.
     const literal = termOf(wordsOf(query));
-    const readings = [matchTerm(this.#names, literal, { typos: loosely })];
+    const readings = [
+      matchTerm(this.#names, literal, { typos: loosely }),
+      ...this.#speltOut(words),
+    ];
     if (literal !== term) {
       readings.push(
         this.#legalName(literal),
@@ -108,6 +118,16 @@ export class SearchIndex {
     if (words.length === 1 || !loosely) return readings;
     readings.push(matchEveryWord(this.#names, words), this.#withCountry(words));
     return readings.some(({ size }) => size > 0) ? readings : [matchAmongWords(this.#names, words)];
+  }
+
+  /** `vw`, `ksk köln`. */
+  #speltOut([first = '', ...others]: string[]): Matches[] {
+    return Array.from(this.#longForms.get(first) ?? [], (word) => {
+      const options = { prefix: others.length > 0, typos: false };
+      const matches = matchTerm(this.#names, termOf([word, ...others]), options);
+      for (const match of matches.values()) match.score -= SHORTENED;
+      return matches;
+    });
   }
 
   /** `amazon italia`, `ikea es`. */
