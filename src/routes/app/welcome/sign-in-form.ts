@@ -13,7 +13,7 @@ import { AccountState } from '../../../services/app/account/account.state.ts';
 import { isApiError } from '../../../services/app/api/api-error.ts';
 import { DeviceStorage } from '../../../services/app/device/storage.ts';
 import { Form } from '../../../services/app/form.ts';
-import { signInSchema } from '../../../shared/contracts/auth.contract.ts';
+import type { SignIn } from '../../../shared/contracts/auth.contract.ts';
 import { ShortForm } from '../components/short-form.ts';
 import { TextField } from '../components/text-field.ts';
 
@@ -60,9 +60,8 @@ export class SignInForm {
   readonly signedIn = output();
 
   protected readonly needsCode = signal(false);
-  protected readonly form = new Form({
+  protected readonly form = new Form<Required<SignIn>, SignIn>({
     initial: { email: this.#storage.get<string>(KEPT_EMAIL) ?? '', password: '', code: '' },
-    schema: signInSchema,
     toBody: ({ code, ...credentials }) => ({ ...credentials, code: code || undefined }),
   });
 
