@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { runDailyJobs } from '../../src/services/server/jobs/jobs.ts';
 import { DAY, HOUR } from '../../src/utils/instant.ts';
 import { enableSecondFactor, mailedToken, nextCode, signInAgain } from '../support/account.ts';
@@ -55,6 +55,22 @@ describe('a forgotten password', () => {
     expect((await reset(await mailedToken(server, user.email, 'verify-email'))).body.code).toBe(
       'link_expired',
     );
+  });
+
+  it.each([
+    ['/users/me/password', { newPassword: 'the-intruders-own-words' }],
+    ['/users/me/email', { email: 'intruder@example.com' }],
+  ])('stops a call to %s that was checking the old password', async (path, change) => {
+    const user = await server.signUp();
+    const token = await resetToken(user);
+    const { db } = server.ctx;
+    const asUser = db.asUser.bind(db);
+    // The first transaction counts the guess, and the second makes the change.
+    const spy = vi.spyOn(db, 'asUser').mockImplementationOnce(asUser);
+    spy.mockImplementationOnce((...args) => ok(reset(token)).then(() => asUser(...args)));
+    onTestFinished(() => spy.mockRestore());
+    expect((await user.post(path, { password: PASSWORD, ...change })).status).toBe(422);
+    await signInAgain(server, user, { password: NEW_PASSWORD });
   });
 
   it('lets in an owner who shares a client address with a guesser', async () => {

@@ -34,8 +34,8 @@ export async function requestEmailChange(
   user: User,
   { email, password }: Credentials,
 ): Promise<void> {
-  await confirmPassword(ctx, user, password);
-  await ctx.db.asUser(user.id, async (trx) => {
+  const asConfirmed = await confirmPassword(ctx, user, password);
+  await asConfirmed(async (trx) => {
     if (await findByEmail(ctx, trx, email)) throw invalidField('email', 'address_in_use');
     await removeLinks(trx, user, (link) => link.email !== user.profile.email);
     await mailVerification(ctx, trx, user, email);

@@ -66,9 +66,9 @@ export async function changePassword(
   sessionId: string,
   { password, newPassword }: PasswordChange,
 ): Promise<void> {
-  await confirmPassword(ctx, user, password);
+  const asConfirmed = await confirmPassword(ctx, user, password);
   const passwordHash = await hashNewPassword(newPassword, user.profile.email, 'newPassword');
-  await ctx.db.asUser(user.id, async (trx) => {
+  await asConfirmed(async (trx) => {
     await setPassword(ctx, trx, user, passwordHash);
     await endSessions(trx, user, sessionId);
   });

@@ -1,6 +1,7 @@
 import * as argon2 from '@node-rs/argon2';
 import type { Core } from '../core.ts';
-import { found, invalidField } from '../failure.ts';
+import type { Sql, Trx } from '../database/database.ts';
+import { found, invalidField, type Failure } from '../failure.ts';
 import { limitGuesses } from './throttle.ts';
 import type { User } from './user.ts';
 
@@ -37,12 +38,26 @@ export async function matchesPassword(
   return false;
 }
 
-export function confirmPassword(core: Core, user: User, password: string): Promise<void> {
-  return limitGuesses(core, user, 'password', async () => {
-    const query = core.db.sql.selectFrom('users').select('passwordHash').where('id', '=', user.id);
-    const { passwordHash } = found(await query.executeTakeFirst());
-    if (!(await matchesPassword(passwordHash, password))) {
-      throw invalidField('password', 'wrong_password');
-    }
+async function hashOf(sql: Sql, { id }: User): Promise<string> {
+  const query = sql.selectFrom('users').select('passwordHash').where('id', '=', id);
+  return found(await query.executeTakeFirst()).passwordHash;
+}
+
+const wrongPassword = (): Failure => invalidField('password', 'wrong_password');
+
+/** Gives a transaction of the user that fails if a reset has replaced the password meanwhile. */
+export async function confirmPassword(
+  core: Core,
+  user: User,
+  password: string,
+): Promise<<Result>(work: (trx: Trx) => Promise<Result>) => Promise<Result>> {
+  const passwordHash = await hashOf(core.db.sql, user);
+  await limitGuesses(core, user, 'password', async () => {
+    if (!(await matchesPassword(passwordHash, password))) throw wrongPassword();
   });
+  return (work) =>
+    core.db.asUser(user.id, async (trx) => {
+      if ((await hashOf(trx, user)) !== passwordHash) throw wrongPassword();
+      return work(trx);
+    });
 }
