@@ -12,9 +12,10 @@ import {
   attachmentOwnerSchema,
   attachmentSchema,
 } from '../../shared/contracts/attachments.contract.ts';
-import { idParams, noContent } from '../../shared/contracts/fields.ts';
+import { idParams } from '../../shared/contracts/fields.ts';
 import { USER, type Api } from './http/api.ts';
 import { sendDownload } from './http/download.ts';
+import { NO_CONTENT, whenDone } from './http/no-content.ts';
 import { withUpload } from './http/upload.ts';
 
 export function attachmentsRoutes(api: Api, ctx: Context): void {
@@ -69,11 +70,8 @@ export function attachmentsRoutes(api: Api, ctx: Context): void {
     '/attachments/:id',
     {
       config: USER,
-      schema: { summary: 'Remove an attachment', params: idParams, response: { 204: noContent } },
+      schema: { summary: 'Remove an attachment', params: idParams, response: NO_CONTENT },
     },
-    async ({ user, params }, reply) => {
-      await deleteAttachment(ctx, user, params.id);
-      return reply.status(204).send();
-    },
+    ({ user, params }, reply) => whenDone(reply, deleteAttachment(ctx, user, params.id)),
   );
 }

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { signIn, signUp } from '../../services/server/account/auth.service.ts';
 import type { Caller } from '../../services/server/account/caller.ts';
@@ -19,7 +20,7 @@ import { PUBLIC, USER, type Api } from './http/api.ts';
 import { NO_CONTENT, whenDone } from './http/no-content.ts';
 
 function callerOf({ ip, headers, language }: FastifyRequest): Caller {
-  return { address: ip, userAgent: headers['user-agent'], language };
+  return { network: normalizeIP(ip), userAgent: headers['user-agent'], language };
 }
 
 export function authRoutes(api: Api, ctx: Context): void {

@@ -15,12 +15,9 @@ import {
   customCompanySchema,
 } from '../../shared/contracts/companies.contract.ts';
 import { idParams } from '../../shared/contracts/fields.ts';
-import { companyDiscoveryRoutes } from './company-discovery.routes.ts';
 import { USER, type Api } from './http/api.ts';
 
 export function companiesRoutes(api: Api, ctx: Context): void {
-  companyDiscoveryRoutes(api, ctx);
-
   api.get(
     '/companies',
     {

@@ -23,9 +23,10 @@ import {
   filingSchema,
   newComplaintSchema,
 } from '../../shared/contracts/complaints.contract.ts';
-import { idParams, noContent } from '../../shared/contracts/fields.ts';
+import { idParams } from '../../shared/contracts/fields.ts';
 import { USER, type Api } from './http/api.ts';
-import { sendDownload } from './http/download.ts';
+import { sendDocument } from './http/download.ts';
+import { NO_CONTENT, whenDone } from './http/no-content.ts';
 
 const ONE = { params: idParams, response: { 200: complaintSchema } };
 
@@ -80,12 +81,9 @@ export function complaintsRoutes(api: Api, ctx: Context): void {
     '/complaints/:id',
     {
       config: USER,
-      schema: { summary: 'Delete a draft', params: idParams, response: { 204: noContent } },
+      schema: { summary: 'Delete a draft', params: idParams, response: NO_CONTENT },
     },
-    async ({ user, params }, reply) => {
-      await deleteComplaint(ctx, user, params.id);
-      return reply.status(204).send();
-    },
+    ({ user, params }, reply) => whenDone(reply, deleteComplaint(ctx, user, params.id)),
   );
 
   api.post(
@@ -114,10 +112,7 @@ export function complaintsRoutes(api: Api, ctx: Context): void {
     api.get(
       `/complaints/:id/${path}`,
       { config: USER, schema: { summary, params: idParams } },
-      async ({ user, params }, reply) => {
-        const download = await make(ctx, user, params.id);
-        return sendDownload(reply, download, download.content);
-      },
+      ({ user, params }, reply) => sendDocument(reply, make(ctx, user, params.id)),
     );
   }
 }

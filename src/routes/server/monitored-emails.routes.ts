@@ -5,15 +5,13 @@ import {
   listMonitoredEmails,
   removeMonitoredEmail,
 } from '../../services/server/leaks/monitored-emails.service.ts';
-import { idParams, noContent } from '../../shared/contracts/fields.ts';
+import { idParams } from '../../shared/contracts/fields.ts';
 import {
   monitoredEmailSchema,
   newMonitoredEmailSchema,
 } from '../../shared/contracts/leaks.contract.ts';
 import { USER, type Api } from './http/api.ts';
-import { leakChecksRoutes } from './leak-checks.routes.ts';
-import { leakHitsRoutes } from './leak-hits.routes.ts';
-import { leakSettingsRoutes } from './leak-settings.routes.ts';
+import { NO_CONTENT, whenDone } from './http/no-content.ts';
 
 export function monitoredEmailsRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -49,16 +47,9 @@ export function monitoredEmailsRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Remove an address with its leaks',
         params: idParams,
-        response: { 204: noContent },
+        response: NO_CONTENT,
       },
     },
-    async ({ user, params }, reply) => {
-      await removeMonitoredEmail(ctx, user, params.id);
-      return reply.status(204).send();
-    },
+    ({ user, params }, reply) => whenDone(reply, removeMonitoredEmail(ctx, user, params.id)),
   );
-
-  leakChecksRoutes(api, ctx);
-  leakHitsRoutes(api, ctx);
-  leakSettingsRoutes(api, ctx);
 }

@@ -7,7 +7,7 @@ import {
   deleteDraft,
 } from '../../services/server/requests/drafts.service.ts';
 import { getRequest, listRequests } from '../../services/server/requests/requests.service.ts';
-import { flagSchema, idParams, noContent } from '../../shared/contracts/fields.ts';
+import { flagSchema, idParams } from '../../shared/contracts/fields.ts';
 import {
   draftChangeSchema,
   newRequestSchema,
@@ -15,8 +15,7 @@ import {
 } from '../../shared/contracts/request-drafts.contract.ts';
 import { requestItemSchema, requestSchema } from '../../shared/contracts/requests.contract.ts';
 import { USER, type Api } from './http/api.ts';
-import { requestDocumentsRoutes } from './request-documents.routes.ts';
-import { requestStepsRoutes } from './request-steps.routes.ts';
+import { NO_CONTENT, whenDone } from './http/no-content.ts';
 
 const querystring = z.object({ force: flagSchema });
 const items = z.array(requestItemSchema);
@@ -90,14 +89,8 @@ export function requestsRoutes(api: Api, ctx: Context): void {
     '/requests/:id',
     {
       config: USER,
-      schema: { summary: 'Delete a draft', params: idParams, response: { 204: noContent } },
+      schema: { summary: 'Delete a draft', params: idParams, response: NO_CONTENT },
     },
-    async ({ user, params }, reply) => {
-      await deleteDraft(ctx, user, params.id);
-      return reply.status(204).send();
-    },
+    ({ user, params }, reply) => whenDone(reply, deleteDraft(ctx, user, params.id)),
   );
-
-  requestStepsRoutes(api, ctx);
-  requestDocumentsRoutes(api, ctx);
 }

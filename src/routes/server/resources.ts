@@ -6,15 +6,23 @@ import { adminClaimsRoutes } from './admin-claims.routes.ts';
 import { adminCompaniesRoutes } from './admin-companies.routes.ts';
 import { adminJobsRoutes } from './admin-jobs.routes.ts';
 import { adminParticipationsRoutes } from './admin-participations.routes.ts';
+import { adminReportsRoutes } from './admin-reports.routes.ts';
 import { attachmentsRoutes } from './attachments.routes.ts';
 import { authRoutes } from './auth.routes.ts';
 import { authoritiesRoutes } from './authorities.routes.ts';
 import { claimsRoutes } from './claims.routes.ts';
 import { companiesRoutes } from './companies.routes.ts';
+import { companyDiscoveryRoutes } from './company-discovery.routes.ts';
 import { complaintsRoutes } from './complaints.routes.ts';
+import { exportRoutes } from './export.routes.ts';
 import { healthRoutes } from './health.routes.ts';
+import { leakChecksRoutes } from './leak-checks.routes.ts';
+import { leakHitsRoutes } from './leak-hits.routes.ts';
+import { leakSettingsRoutes } from './leak-settings.routes.ts';
 import { monitoredEmailsRoutes } from './monitored-emails.routes.ts';
 import { participationsRoutes } from './participations.routes.ts';
+import { requestDocumentsRoutes } from './request-documents.routes.ts';
+import { requestStepsRoutes } from './request-steps.routes.ts';
 import { requestsRoutes } from './requests.routes.ts';
 import { secondFactorRoutes } from './second-factor.routes.ts';
 import { sessionsRoutes } from './sessions.routes.ts';
@@ -29,15 +37,23 @@ export const RESOURCES: ((api: Api, ctx: Context) => void | Promise<void>)[] = [
   adminCompaniesRoutes,
   adminJobsRoutes,
   adminParticipationsRoutes,
+  adminReportsRoutes,
   attachmentsRoutes,
   authRoutes,
   authoritiesRoutes,
   claimsRoutes,
   companiesRoutes,
+  companyDiscoveryRoutes,
   complaintsRoutes,
+  exportRoutes,
   healthRoutes,
+  leakChecksRoutes,
+  leakHitsRoutes,
+  leakSettingsRoutes,
   monitoredEmailsRoutes,
   participationsRoutes,
+  requestDocumentsRoutes,
+  requestStepsRoutes,
   requestsRoutes,
   secondFactorRoutes,
   sessionsRoutes,

@@ -5,13 +5,10 @@ import { accountOf, changeProfile } from '../../services/server/account/profile.
 import type { Context } from '../../services/server/context.ts';
 import { emailChangeSchema, passwordChangeSchema } from '../../shared/contracts/auth.contract.ts';
 import { accountSchema, profileChangeSchema } from '../../shared/contracts/users.contract.ts';
-import { exportRoutes } from './export.routes.ts';
 import { USER, type Api } from './http/api.ts';
 import { NO_CONTENT, whenDone } from './http/no-content.ts';
 
 export function usersRoutes(api: Api, ctx: Context): void {
-  exportRoutes(api, ctx);
-
   api.get(
     '/users/me',
     { config: USER, schema: { summary: 'Read the profile', response: { 200: accountSchema } } },

@@ -1,5 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import type { Readable } from 'node:stream';
+import type { Download } from '../../../services/server/requests/documents.service.ts';
 
 /** RFC 6266: the name in UTF-8, after an ASCII form for clients that read only that. */
 function dispositionOf(fileName: string): string {
@@ -17,4 +18,13 @@ export function sendDownload(
   content: Readable | Uint8Array | string,
 ): FastifyReply {
   return reply.type(mimeType).header('content-disposition', dispositionOf(fileName)).send(content);
+}
+
+/** Answers with the document once it is made. */
+export async function sendDocument(
+  reply: FastifyReply,
+  making: Promise<Download>,
+): Promise<FastifyReply> {
+  const document = await making;
+  return sendDownload(reply, document, document.content);
 }

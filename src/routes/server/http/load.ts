@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../../services/server/context.ts';
 import { Failure } from '../../../services/server/failure.ts';
@@ -27,12 +28,13 @@ export function shedLoad(api: Api, { settings, metrics }: Context): void {
 
   api.addHook('onRequest', async ({ ip, routeOptions }, reply) => {
     if (routeOptions.config.access === 'admin' || reply.raw.closed) return;
-    if (underWay >= max || (byClient.get(ip) ?? 0) >= maxOfClient) {
+    const client = normalizeIP(ip);
+    if (underWay >= max || (byClient.get(client) ?? 0) >= maxOfClient) {
       metrics.callsShed.inc();
       throw new Failure(503, 'try_later', { retryAfterSeconds: RETRY_AFTER_SECONDS });
     }
-    count(ip, 1);
-    reply.raw.once('close', () => count(ip, -1));
+    count(client, 1);
+    reply.raw.once('close', () => count(client, -1));
     // On SQLite a call never yields, so those behind it would wait in their sockets uncounted.
     await setImmediate();
   });

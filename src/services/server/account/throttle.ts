@@ -4,7 +4,7 @@ import type { UsersTable } from '../database/core.tables.ts';
 import type { Sql } from '../database/database.ts';
 import { Failure } from '../failure.ts';
 import { resetLimit, spend, type Limit } from '../limits.ts';
-import { networkOf, type Caller } from './caller.ts';
+import type { Caller } from './caller.ts';
 import type { User } from './user.ts';
 
 const WINDOW = 15 * MINUTE;
@@ -18,10 +18,10 @@ export function spendAsClient(
   core: Core,
   sql: Sql,
   action: keyof typeof CALLS_PER_CLIENT,
-  { address }: Caller,
+  { network }: Caller,
 ): Promise<void> {
   const max = Math.ceil(CALLS_PER_CLIENT[action] * core.settings.RATE_LIMIT_FACTOR);
-  return spend(core, sql, { key: [action, networkOf(address)], max, windowMs: WINDOW });
+  return spend(core, sql, { key: [action, network], max, windowMs: WINDOW });
 }
 
 /** Counts one use, and says whether it was within the limit. */
@@ -51,7 +51,7 @@ export function spendSignIn(
     await spendAsClient(core, trx, 'signIn', caller);
     const all = { key, userId, max: TRIES_THAT_MEAN_ATTACK, windowMs: HOUR };
     const max = (await isAllowed(core, trx, all)) ? GUESSES : GUESSES_UNDER_ATTACK;
-    const own = { key: [...key, networkOf(caller.address)], userId, max, windowMs: WINDOW };
+    const own = { key: [...key, caller.network], userId, max, windowMs: WINDOW };
     await spend(core, trx, own);
     return own;
   });

@@ -1,9 +1,8 @@
 import type { Tables } from '../database/tables.ts';
+import type { Bytes } from '../files/store.ts';
 import { decrypt, encrypt, OVERHEAD_BYTES } from './cipher.ts';
 
 const CHUNK_BYTES = 64 * 1024;
-
-type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 /** Each piece's place says whether it is the last, so that a cut-off file does not open. */
 async function* pieces(
