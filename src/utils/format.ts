@@ -21,7 +21,11 @@ const messageFormat = memoize((language: string) =>
 /** Fills an ICU template. Values are inserted as they are and never read as a template. */
 export function formatMessage(language: string, template: string, values?: Values): string {
   if (!template.includes('{')) return template;
-  return String(messageFormat(language)(template).format(values));
+  const text = String(messageFormat(language)(template).format(values));
+  // In Greek the first of a month takes the singular article, and every other day the plural.
+  return language === 'el'
+    ? text.replace(/Στις(?= 1η )/g, 'Την').replace(/σ?τις(?= 1η )/g, 'την')
+    : text;
 }
 
 const dayFormat = memoize((language: string) =>
@@ -31,10 +35,12 @@ const dayFormat = memoize((language: string) =>
   ),
 );
 
+/** These write it as an ordinal, which Intl does not. */
+const FIRST_OF_MONTH: Record<string, string> = { el: '1η', fr: '1er', it: '1º' };
+
 export function formatDay(language: string, day: Day, style: 'long' | 'medium' = 'long'): string {
   const text = dayFormat(language)(style).format(new Date(day));
-  // French writes the first of a month as an ordinal, which Intl does not.
-  return language === 'fr' ? text.replace(/^1(?=\s)/, '1er') : text;
+  return text.replace(/^1(?=\s)/, FIRST_OF_MONTH[language] ?? '1');
 }
 
 const displayNames = memoize((language: string) =>
