@@ -1,20 +1,17 @@
-import { ParseSpeeds, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
+import { StandardFonts, type PDFDocument } from '@cantoo/pdf-lib';
 import { isDeepStrictEqual } from 'node:util';
 import { parentPort, workerData } from 'node:worker_threads';
 import { MARGINS } from '../../pdf/pdf.ts';
 import { drawBundle, type Bundle } from './bundle-pages.ts';
+import { openPdf } from './open-pdf.ts';
 
 const FOOTER_SIZE = 8;
 
 const bundle = workerData as Bundle;
 
-function load(bytes: Uint8Array): Promise<PDFDocument> {
-  return PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
-}
-
 const attached = new Map<string, PDFDocument>();
 for (const [id, { kind, bytes }] of bundle.files) {
-  if (kind === 'pdf') attached.set(id, await load(bytes));
+  if (kind === 'pdf') attached.set(id, await openPdf(bytes));
 }
 const pageCounts = new Map([...attached].map(([id, source]) => [id, source.getPageCount()]));
 
@@ -26,14 +23,12 @@ while (!isDeepStrictEqual(drawn.starts, indexed)) {
   drawn = await drawBundle(bundle, pageCounts, indexed);
 }
 
-const whole = await load(drawn.bytes);
+const whole = await openPdf(drawn.bytes);
 const ownPages = new Set(whole.getPages());
 for (const [id, cover] of drawn.starts) {
   const source = attached.get(id);
   const pages = source ? await whole.copyPages(source, source.getPageIndices()) : [];
   pages.forEach((page, index) => whole.insertPage(cover + index, page));
-  attached.delete(id);
-  bundle.files.delete(id);
 }
 
 const font = await whole.embedFont(StandardFonts.Helvetica);

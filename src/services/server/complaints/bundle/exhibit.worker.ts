@@ -1,12 +1,6 @@
-import {
-  PDFDict,
-  PDFDocument,
-  PDFInvalidObject,
-  PDFName,
-  ParseSpeeds,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
+import { PDFDict, PDFDocument, PDFInvalidObject, PDFName, type PDFPage } from '@cantoo/pdf-lib';
 import { parentPort, workerData } from 'node:worker_threads';
+import { openPdf } from './open-pdf.ts';
 
 const MAX_PAGES = 1000;
 
@@ -24,10 +18,7 @@ function disarm({ node }: PDFPage): void {
 }
 
 // The empty password opens a file that only restricts editing, as many bank statements do.
-const source = await PDFDocument.load(workerData as Uint8Array, {
-  password: '',
-  parseSpeed: ParseSpeeds.Fastest,
-});
+const source = await openPdf(workerData as Uint8Array, { password: '' });
 const pages = source.getPages();
 if (pages.length === 0 || pages.length > MAX_PAGES) throw new Error('No pages, or too many');
 pages.forEach(disarm);
