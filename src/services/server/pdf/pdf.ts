@@ -45,12 +45,13 @@ export function createPdf({ title, language }: { title: string; language: string
   return { doc, root };
 }
 
-/** pdfkit's time to wrap an unbroken run of characters grows with the square of its length. */
 function drawable(text: string): string {
-  return text
-    .replaceAll('\t', ' ')
-    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/\S{200}(?=\S)/gu, '$&\n');
+  return text.replaceAll('\t', ' ').replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n');
+}
+
+/** pdfkit's time to wrap an unbroken run of characters grows with the square of its length. */
+function breakable(text: string): string {
+  return text.replace(/\S{200}(?=\S)/gu, '$&\n');
 }
 
 /** Of regular text with no gap between its lines. */
@@ -59,7 +60,7 @@ export function heightOf({ doc }: Pdf, words: string, size: number, width: numbe
   useFont(doc, main).fontSize(size);
   return isMixed(text, main)
     ? mixedLines(doc, text, { main, width }).length * doc.currentLineHeight(true)
-    : doc.heightOfString(text, { width });
+    : doc.heightOfString(breakable(text), { width });
 }
 
 /** Writes one tagged element, below the last unless it is placed. */
@@ -74,7 +75,7 @@ export function writeText(
   useFont(doc, main).fontSize(size);
   doc.y = y ?? doc.y;
   const element = doc.struct(tag, {}, () => {
-    if (!isMixed(text, main)) doc.text(text, x, doc.y, { width, lineGap });
+    if (!isMixed(text, main)) doc.text(breakable(text), x, doc.y, { width, lineGap });
     else drawLines(doc, mixedLines(doc, text, { main, width }), { main, x, size, lineGap });
   });
   parent.add(element);
