@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
+import { CHANNELS } from '../rules/channels.ts';
 import { failsAs } from './errors.ts';
 import { emailSchema, idSchema, instantSchema, line, paragraphs, webUrlSchema } from './fields.ts';
 
 export const MIN_QUERY_LENGTH = 2;
 const MAX_COMPANIES_PER_LOOKUP = 1000;
 
-export const COMPANY_CHANNELS = ['email', 'form', 'post'] as const;
 export const COMPANY_QUALITIES = ['tested', 'verified', 'imported', 'scraped'] as const;
 
 /** Each has a label at `companies.identifier.<kind>`, but for `other`. */
@@ -50,7 +50,7 @@ export const companySchema = z.object({
   /** The countries served. Empty: everywhere. */
   countries: z.array(z.string()),
   /** The best way to write. Its recipient is always set. Null: only a website is known. */
-  channel: z.nullable(z.enum(COMPANY_CHANNELS)),
+  channel: z.nullable(z.enum(CHANNELS)),
   /** The language that the company asks for. */
   language: z.nullable(z.string()),
   identifiers: z.array(neededIdentifierSchema),

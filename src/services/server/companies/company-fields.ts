@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
 import {
   blankOr,
-  COMPANY_CHANNELS,
   COMPANY_QUALITIES,
   IDENTIFIER_KINDS,
   PACK_KINDS,
@@ -14,6 +13,7 @@ import {
   paragraphs,
   webUrlSchema,
 } from '../../../shared/contracts/fields.ts';
+import { CHANNELS } from '../../../shared/rules/channels.ts';
 import { registrableDomain } from '../../../utils/domain.ts';
 import { countryNamed, isCountryCode } from './country-names.ts';
 import { wordsOf } from '../../../utils/words.ts';
@@ -79,7 +79,7 @@ const fieldsSchema = z.strictObject({
   address: blankOr(paragraphs(1, 300)),
   leadAuthorityCountry: blankOr(worldCountrySchema),
   countries: listOf(worldCountrySchema, 250),
-  channel: blankOr(z.enum(COMPANY_CHANNELS)),
+  channel: blankOr(z.enum(CHANNELS)),
   language: blankOr(languageSchema),
   identifiers: listOf(identifierSchema, 10),
   quality: blankOr(z.enum(COMPANY_QUALITIES)),
