@@ -27,7 +27,11 @@ export function paragraphs(min: number, max: number): z.ZodMiniString<string> {
 
 const EMAIL = /^[\p{L}\p{N}!#$%&'*+/=?^_`{|}~.-]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
 
+/** As copied from a mail program or from a link: `Name <address>`, `mailto:address?subject=…`. */
+const WRAPPED_EMAIL = /^[^<@]*<([^<>]+)>$|^mailto:([^?]+)(?:\?\S*)?$/i;
+
 export const emailSchema = line(1, 254).check(
+  z.overwrite((text) => text.replace(WRAPPED_EMAIL, '$1$2')),
   z.toLowerCase(),
   z.refine((text) => text.length > 254 || EMAIL.test(text), failsAs('invalid_email')),
 );
