@@ -1,4 +1,5 @@
 import { createTransport } from '../../src/services/server/mail/transport.ts';
+import { signInAgain } from '../support/account.ts';
 import { PASSWORD } from '../support/client.ts';
 import { startLeakStandIn } from '../support/leaks.ts';
 import { startServer } from '../support/server.ts';
@@ -13,12 +14,14 @@ function addRoutes(http) {
       .type('text/html')
       .send('<!doctype html><title>Demo</title><script src="/demo.js"></script>'),
   );
-  http.get('/demo.js', (_request, reply) =>
-    reply.type('text/javascript').send(`
+  http.get('/demo.js', async (_request, reply) => {
+    // A new session each time, so that the link still works after signing out.
+    const { token } = await signInAgain(server, demo.user).catch(() => demo.user);
+    return reply.type('text/javascript').send(`
       localStorage.clear();
-      localStorage.setItem('CapacitorStorage.session:token', '${JSON.stringify(demo.user.token)}');
-      location.replace('/requests');`),
-  );
+      localStorage.setItem('CapacitorStorage.session:token', '${JSON.stringify(token)}');
+      location.replace('/requests');`);
+  });
 }
 
 const standIn = await startLeakStandIn();
