@@ -114,3 +114,14 @@ for (const [step, create] of [
     await expect(front.getByLabel('Sent on')).toHaveValue('2027-03-02');
   });
 }
+
+test('a request that is recorded late says when it can be escalated', async ({
+  user,
+  openAs,
+  front,
+}) => {
+  await openAs(user, `/requests/${(await sentRequest(user, { sentAt: '2025-01-10' })).id}`);
+  await expect(front.getByRole('button', { name: /Escalate/ })).toContainText(
+    'a quarter of an hour',
+  );
+});

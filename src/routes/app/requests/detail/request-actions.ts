@@ -1,4 +1,4 @@
-import { Component, inject, input } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslocoPipe } from '@jsverse/transloco';
@@ -10,6 +10,7 @@ import {
   createOutline,
   flagOutline,
 } from 'ionicons/icons';
+import { AccountState } from '../../../../services/app/account/account.state.ts';
 import { Feedback } from '../../../../services/app/feedback.ts';
 import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
 import type { RequestDetail } from '../../../../shared/contracts/requests.contract.ts';
@@ -84,9 +85,7 @@ const LINKS = [
         />
         <span class="grow">
           {{ 'requests.step.complain.action' | transloco }}
-          <span class="small">{{
-            (allowed ? 'requests.escalateHint' : 'requests.escalateLater') | transloco
-          }}</span>
+          <span class="small">{{ escalateHint() | transloco }}</span>
         </span>
       </button>
     }
@@ -103,6 +102,7 @@ export class RequestActions {
   readonly request = input.required<RequestDetail>();
   readonly step = input.required<NextStep>();
 
+  readonly #account = inject(AccountState);
   readonly #feedback = inject(Feedback);
   readonly #papers = inject(RequestPapers);
   readonly #router = inject(Router);
@@ -112,6 +112,13 @@ export class RequestActions {
   protected readonly awaitsAnswer = awaitsAnswer;
   protected readonly canEscalate = canEscalate;
   protected readonly isRunning = isRunning;
+  /** Only the server's job marks a request as overdue, so one that is recorded late waits for it. */
+  protected readonly escalateHint = computed(() => {
+    const { status, dueAt } = this.request();
+    if (canEscalate({ status })) return 'requests.escalateHint';
+    const isLate = isRunning(status) && dueAt !== null && dueAt < this.#account.today();
+    return isLate ? 'requests.escalateSoon' : 'requests.escalateLater';
+  });
 
   protected async escalate(): Promise<void> {
     await this.#router.navigateByUrl(stepUrl(this.request(), 'complain') ?? '');
