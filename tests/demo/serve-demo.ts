@@ -7,9 +7,9 @@ import { fillSampleAccount } from './sample-account.ts';
 
 const demo = {};
 
-/** `/demo` signs the browser in to the sample account. Only this demo server has it. */
+/** Signs the browser in to the sample account. The service worker lets only `/api` pages through. */
 function addRoutes(http) {
-  http.get('/demo', (_request, reply) =>
+  http.get('/api/demo', (_request, reply) =>
     reply
       .type('text/html')
       .send('<!doctype html><title>Demo</title><script src="/demo.js"></script>'),
@@ -32,7 +32,7 @@ const server = await startServer(
 );
 demo.user = (await fillSampleAccount(server, standIn)).user;
 
-console.log(`Open the demo: ${server.url}/demo
+console.log(`Open the demo: ${server.url}/api/demo
 Or sign in as ${demo.user.email} with the password ${PASSWORD}
 Its requests, leaks and sample claims are made up. Ctrl+C stops it and removes ${server.ctx.settings.DATA_DIR}`);
 
