@@ -7,11 +7,12 @@ const DEV_PORT = '4200';
 
 async function dev(): Promise<void> {
   const env = { PUBLIC_URL: `http://localhost:${DEV_PORT}` };
+  const ending = new AbortController();
   await Promise.all([
-    run('node', ['--watch', 'src/server.ts'], { env }),
+    run('node', ['--watch', 'src/server.ts'], { env, signal: ending.signal }),
     // `ng serve` obeys PORT, which is the API's.
     run('ng', ['serve'], { env: { PORT: DEV_PORT, API_PORT: process.env['PORT'] ?? '3000' } }),
-  ]);
+  ]).finally(() => ending.abort());
 }
 
 async function script(path: string, args: string[]): Promise<void> {
