@@ -1,7 +1,7 @@
 import { expect, settled } from '../support/browser.ts';
 import { press, test } from '../support/discover.ts';
 import { button, frontOf } from '../support/locators.ts';
-import { sentRequest } from '../support/requests.ts';
+import { draftRequest, sentRequest } from '../support/requests.ts';
 
 test.skip(({ platform }) => platform !== 'web', 'Only a browser has its own Back and tabs');
 
@@ -45,6 +45,30 @@ test('after a step is saved, one Back leads to the list', async ({ page, user, o
   await settled(page);
   await page.goBack();
   await expectScreen(page, 'Requests');
+});
+
+test('neither an edited nor a deleted draft leaves a Back that does nothing', async ({
+  page,
+  user,
+  openAs,
+  front,
+}) => {
+  const { companyName } = await draftRequest(user);
+  await openAs(user, '/claims');
+  await page.getByRole('tab', { name: 'Requests' }).tap();
+  await front.getByRole('link', { name: companyName }).tap();
+  await front.getByRole('link', { name: 'Edit draft' }).tap();
+  await press(front, 'Save draft');
+  await expectScreen(page, 'Send the letter');
+  await page.goBack();
+  await expectScreen(page, 'Requests');
+
+  await front.getByRole('link', { name: companyName }).tap();
+  await press(front, 'Delete draft');
+  await press(page.getByRole('alertdialog'), 'Delete draft');
+  await expectScreen(page, 'Requests');
+  await page.goBack();
+  await expect(page).toHaveURL('/claims');
 });
 
 test('what is typed in one browser tab shows when another opens that form', async ({

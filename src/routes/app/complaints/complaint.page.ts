@@ -117,6 +117,6 @@ export class ComplaintPage {
     const message = this.#language.translate('requests.delete.message');
     if (!(await this.#dialog.confirm({ title, message, okLabel: title }))) return;
     const removed = await this.#feedback.attempt(() => this.#complaints.remove(this.#id));
-    if (removed) await this.#nav.navigateRoot('/requests', { replaceUrl: true });
+    if (removed) await this.#nav.navigateBack('/requests', { replaceUrl: true });
   }
 }

@@ -50,6 +50,6 @@ export class RequestEnding {
     const message = this.#language.translate('requests.delete.message');
     if (!(await this.#dialog.confirm({ title: action, message, okLabel: action }))) return;
     const removed = await this.#feedback.attempt(() => this.#requests.remove(this.request().id));
-    if (removed) await this.#nav.navigateRoot('/requests', { replaceUrl: true });
+    if (removed) await this.#nav.navigateBack('/requests', { replaceUrl: true });
   }
 }

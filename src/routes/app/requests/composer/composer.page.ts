@@ -111,12 +111,14 @@ export class ComposerPage {
     if (!draft) return;
     const outgoing = this.#papers.draft(draft);
     const [channel] = outgoing.channels;
+    const next = this.#queueUrl ?? `${requestPath(draft.id)}/send`;
     await Promise.all([
       opensWay && channel && this.#sender.handOver(outgoing, channel),
       this.#storage.remove('form:company-search'),
-      this.#queueUrl
-        ? this.#nav.navigateBack(this.#queueUrl, { replaceUrl: true })
-        : this.#nav.navigateRoot(`${requestPath(draft.id)}/send`, { replaceUrl: true }),
+      // Going back in the browser's history and following a mail link may cancel each other.
+      this.draftId && !opensWay
+        ? this.#nav.navigateBack(next, { replaceUrl: true })
+        : this.#nav.navigateRoot(next, { replaceUrl: true }),
     ]);
   }
 }
