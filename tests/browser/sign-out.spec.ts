@@ -1,7 +1,8 @@
+import { choose, pdfOfSize } from '../support/attachments.ts';
 import { expect } from '../support/browser.ts';
 import { press, test } from '../support/discover.ts';
 import { button } from '../support/locators.ts';
-import { draftRequest, overdueRequest } from '../support/requests.ts';
+import { draftRequest, overdueRequest, sentRequest } from '../support/requests.ts';
 
 const question = (page) => page.getByRole('alertdialog', { name: 'Sign out without saving?' });
 
@@ -36,6 +37,29 @@ test('asks about ticked companies, until they are unticked', async ({
   await button(question(page), 'Cancel').tap();
   await page.getByRole('tab', { name: 'Requests' }).tap();
   await front.getByRole('checkbox').first().click();
+  await signOut(page, front);
+  await expect(front.getByText('You are signed out')).toBeVisible();
+});
+
+test('asks about a file that can still be uploaded, and not about a refused one', async ({
+  page,
+  user,
+  openAs,
+  front,
+}) => {
+  const file = { name: 'reply.pdf', mimeType: 'application/pdf' };
+  await openAs(user, `/requests/${(await sentRequest(user)).id}`);
+  await page.route('**/api/attachments', (route) => route.abort(), { times: 1 });
+  await choose(button(front, 'Files'), { ...file, buffer: pdfOfSize() });
+  await expect(front.getByRole('alert')).toContainText('Try later');
+  await signOut(page, front);
+  await button(question(page), 'Cancel').tap();
+
+  await page.getByRole('tab', { name: 'Requests' }).tap();
+  await press(front, 'Try again');
+  await expect(front.getByRole('alert')).toBeHidden();
+  await choose(button(front, 'Files'), { ...file, buffer: Buffer.from('no PDF') });
+  await expect(front.getByRole('alert')).toContainText('not a PDF');
   await signOut(page, front);
   await expect(front.getByText('You are signed out')).toBeVisible();
 });

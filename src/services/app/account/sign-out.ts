@@ -17,7 +17,7 @@ export class SignOut {
 
   /** Works offline too: the device forgets the token, and the server lets it expire. */
   async run(): Promise<void> {
-    const losesWork = this.#storage.hasAny('form:unsaved:') || this.#uploads.hasAny();
+    const losesWork = this.#storage.hasAny('form:unsaved:') || this.#uploads.hasUnfinished();
     if (losesWork && !(await this.#confirm())) return;
     await this.#api.post('/auth/logout').catch(() => undefined);
     await this.#session.end('signed-out');

@@ -35,8 +35,9 @@ export class UploadsState {
     return this.#uploads().filter(({ owner }) => owner.ownerId === ownerId);
   }
 
-  hasAny(): boolean {
-    return this.#uploads().length > 0;
+  /** A file that was refused for good does not count. */
+  hasUnfinished(): boolean {
+    return this.#uploads().some(({ failure }) => failure()?.canRetry !== false);
   }
 
   add(owner: AttachmentOwner, files: File[]): void {
