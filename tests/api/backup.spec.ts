@@ -80,6 +80,7 @@ describe('a backup', SLOW, () => {
       expect(await restore(wrongKey)).toMatchObject(refusal('not the one'));
       expect(await restore({ ...target, MASTER_KEY: '' })).toMatchObject(refusal('is missing'));
       expect(await restore(source)).toMatchObject(refusal('has been used'));
+      expect(await restore({ ...target, DATA_DIR: folder })).toMatchObject(refusal('itself'));
       expect(await runCli(source, 'backup', folder)).toMatchObject(refusal('is not empty'));
       expect(await contentsOf(source, contents)).toEqual(contents);
 

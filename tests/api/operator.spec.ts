@@ -47,6 +47,10 @@ describe('editing', () => {
     expect(await ok(importRows([claimFields({ slug: 'second' })]))).toMatchObject({ changed: 1 });
   });
 
+  it('finds a key in any case', async () => {
+    expect((await ok(server.admin.patch('/admin/authorities/de-by', {}))).key).toBe('DE-BY');
+  });
+
   it('is external when it has a link', async () => {
     expect(await addClaim(server, { organiserUrl: 'organiser.example' })).toMatchObject({
       mode: 'external',

@@ -12,6 +12,7 @@ import {
   participantSchema,
 } from '../../shared/contracts/participations.contract.ts';
 import { ADMIN, type Api } from './http/api.ts';
+import { sendDownload } from './http/download.ts';
 
 export function adminParticipationsRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -37,11 +38,8 @@ export function adminParticipationsRoutes(api: Api, ctx: Context): void {
       },
     },
     async ({ query }, reply) => {
-      const csv = await exportParticipants(ctx, query.claimId);
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="participants.csv"')
-        .send(csv);
+      const file = { fileName: 'participants.csv', mimeType: 'text/csv; charset=utf-8' };
+      return sendDownload(reply, file, await exportParticipants(ctx, query.claimId));
     },
   );
 

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { requireAlone } from '../database/alone.ts';
 import { Database } from '../database/database.ts';
 import { migrate, schemaVersionOf } from '../database/migrate.ts';
@@ -64,6 +64,9 @@ async function fillTarget(errand: Errand, source: Database, folder?: string): Pr
 
 export async function restore(errand: Errand, folder: string): Promise<Copied> {
   requireFinished(folder);
+  if (resolve(folder) === errand.settings.DATA_DIR) {
+    throw new SetupError('DATA_DIR is the backup itself. Set it to the folder to restore into.');
+  }
   await using backup = new Database({ DATA_DIR: folder }, errand.log, 'backup');
   await requireKey(errand, backup);
   const files = await countRows(backup.sql, 'attachments').catch(() => 0);

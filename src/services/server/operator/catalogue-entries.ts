@@ -33,8 +33,9 @@ export async function entryNamed<Fields>(
   store: CatalogueStore<Fields>,
   name: string,
 ): Promise<Entry<Fields>> {
-  const entries = await store.named(sql, [name, name.toLowerCase()]);
-  return found(entries.get(name) ?? entries.get(name.toLowerCase()));
+  const spellings = [name, name.toLowerCase(), name.toUpperCase()];
+  const entries = await store.named(sql, spellings);
+  return found(spellings.map((spelling) => entries.get(spelling)).find(Boolean));
 }
 
 /** Holds the catalogue for a change. */
