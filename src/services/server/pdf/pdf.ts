@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type { Block } from '../../../shared/contracts/letter.contract.ts';
 import { drawLines } from './draw-lines.ts';
@@ -112,8 +111,8 @@ export function writeBlock(pdf: Pdf, block: Block): void {
   } else writeText(pdf, block.kind === 'heading' ? 'H2' : 'P', block.text);
 }
 
-export function finishPdf({ doc, root }: Pdf): Promise<Buffer> {
+export async function finishPdf({ doc, root }: Pdf): Promise<Buffer> {
   root.end();
   doc.end();
-  return buffer(doc);
+  return Buffer.concat(await Array.fromAsync(doc as AsyncIterable<Buffer>));
 }

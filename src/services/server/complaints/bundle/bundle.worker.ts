@@ -15,13 +15,15 @@ for (const [id, { kind, bytes }] of bundle.files) {
 }
 const pageCounts = new Map([...attached].map(([id, source]) => [id, source.getPageCount()]));
 
-// The page numbers can lengthen the index, which in turn moves the exhibits.
+// The page numbers can lengthen the index, which in turn moves the exhibits. The first run is
+// only for counting, and a picture takes one page whether it is drawn or not.
+const files = new Map([...bundle.files].filter(([id]) => attached.has(id)));
 let indexed = new Map<string, number>();
-let drawn = await drawBundle(bundle, pageCounts, indexed);
-while (!isDeepStrictEqual(drawn.starts, indexed)) {
+let drawn = await drawBundle({ ...bundle, files }, pageCounts, indexed);
+do {
   indexed = drawn.starts;
   drawn = await drawBundle(bundle, pageCounts, indexed);
-}
+} while (!isDeepStrictEqual(drawn.starts, indexed));
 
 const whole = await openPdf(drawn.bytes);
 const ownPages = new Set(whole.getPages());

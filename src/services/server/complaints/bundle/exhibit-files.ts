@@ -39,6 +39,8 @@ async function prepare(
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
     .toBuffer();
+  // Frees the original now. The collector would let several pile up.
+  bytes.buffer.transfer(0);
   return { kind: 'picture', bytes: new Uint8Array(picture) };
 }
 
