@@ -1,16 +1,7 @@
+import { create as dispositionOf } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { Readable } from 'node:stream';
 import type { Download } from '../../../services/server/requests/documents.service.ts';
-
-/** RFC 6266: the name in UTF-8, after an ASCII form for clients that read only that. */
-function dispositionOf(fileName: string): string {
-  const ascii = fileName.replace(/[^\w .()-]/g, '_');
-  const encoded = encodeURIComponent(fileName).replace(
-    /['()*]/g,
-    (sign) => `%${sign.charCodeAt(0).toString(16)}`,
-  );
-  return `attachment; filename="${ascii}"; filename*=UTF-8''${encoded}`;
-}
 
 export function sendDownload(
   reply: FastifyReply,
