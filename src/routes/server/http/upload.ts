@@ -3,11 +3,11 @@ import { fileTooLarge, receiveFile } from '../../../services/server/attachments/
 import type { Upload } from '../../../services/server/attachments/upload.service.ts';
 import type { Core } from '../../../services/server/core.ts';
 import { Failure, invalidField } from '../../../services/server/failure.ts';
+import { validated } from '../../../services/server/validated.ts';
 import {
   attachmentOwnerSchema,
   MAX_FILE_BYTES,
 } from '../../../shared/contracts/attachments.contract.ts';
-import { fieldProblems } from '../../../shared/contracts/errors.ts';
 
 type Form = Omit<Upload, 'writeId'>;
 
@@ -41,9 +41,7 @@ async function readForm(
     received = { file, fileName: filename };
   }
   if (!received) throw invalidField('file', 'file_missing');
-  const { data: owner, error } = attachmentOwnerSchema.safeParse(fields);
-  if (error) throw new Failure(422, 'invalid_input', { fields: fieldProblems(error.issues) });
-  return { ...owner, ...received };
+  return { ...validated(attachmentOwnerSchema, fields), ...received };
 }
 
 /** Reads a form whose fields may come before or after its file, and drops the file after `use`. */
