@@ -20,7 +20,7 @@
       <app-empty-state
         [icon]="failureIcon"
         [heading]="'common.loadFailed' | transloco"
-        [text]="failure.message"
+        [text]="failure.code === 'offline' ? ('common.offlineNoCopy' | transloco) : failure.message"
       >
         <ion-button fill="outline" (click)="refresh()">{{ 'common.retry' | transloco }}</ion-button>
       </app-empty-state>
