@@ -6,7 +6,7 @@ import {
 } from '../../../shared/contracts/operator.contract.ts';
 import type { Core } from '../core.ts';
 import { Failure, problemsOf } from '../failure.ts';
-import { validated } from '../validated.ts';
+import { refuseUnstorable, validated } from '../validated.ts';
 import { newEntry, ownFields, sameContent } from './catalogue-entries.ts';
 import type { CatalogueKind, Entry } from './catalogue-kind.ts';
 import type { ImportRow } from './import-file.ts';
@@ -34,6 +34,7 @@ export class ImportPlan<Fields extends object> {
     this.#kind = kind;
     this.#forEach(rows, ({ row, input, broken }) => {
       if (broken) throw new Failure(422, 'import_broken_row');
+      refuseUnstorable(input);
       const given = validated(entryChangeSchema, input);
       const fresh = newEntry(ctx, kind, validated(kind.schema, ownFields(given)), origin);
       this.#rows.push({ row, given, fresh });
