@@ -2,6 +2,7 @@ import type { Context } from '../context.ts';
 import { DAILY, type Job } from '../jobs/job.ts';
 import { scrubDeleted } from './deletion.service.ts';
 import { cutOff } from './retention.ts';
+import { removeStrayKeys } from './stray-keys.ts';
 
 async function enforceRetention(ctx: Context): Promise<number> {
   const { sql } = ctx.db;
@@ -20,4 +21,10 @@ async function enforceRetention(ctx: Context): Promise<number> {
   return count;
 }
 
-export const accountJobs: Job[] = [{ name: 'retention', schedule: DAILY, run: enforceRetention }];
+/** Other calls wait while the job runs. */
+const SUNDAY_NIGHT = '20 4 * * 0';
+
+export const accountJobs: Job[] = [
+  { name: 'retention', schedule: DAILY, run: enforceRetention },
+  { name: 'strayKeys', schedule: SUNDAY_NIGHT, run: removeStrayKeys },
+];

@@ -1,6 +1,7 @@
 import { removeAttachments } from '../attachments/attachments.service.ts';
 import type { Context } from '../context.ts';
 import type { Core } from '../core.ts';
+import { bookStrayKeyRemoval } from './stray-keys.ts';
 import type { User } from './user.ts';
 
 /** SQLite keeps old pages, and so a deleted user's key, in its write-ahead log until this runs. */
@@ -16,6 +17,7 @@ export async function deleteAccount(ctx: Context, user: User): Promise<void> {
   const filesGone = await ctx.db.asUser(user.id, async (trx) => {
     const removal = await removeAttachments(ctx, trx, { userId: user.id });
     await trx.deleteFrom('users').where('id', '=', user.id).execute();
+    await bookStrayKeyRemoval(ctx, trx);
     return removal;
   });
   await filesGone();
