@@ -12,22 +12,10 @@ import { DeviceFilePicker } from '../../../services/app/device/file-picker.ts';
   host: { class: 'cluster' },
   template: `
     @for (source of sources; track source.label) {
-      <button type="button" class="link card" (click)="choose(source.ask())">
+      <button type="button" class="link tile" (click)="choose(source.ask())">
         <ion-icon [icon]="source.icon" aria-hidden="true" />
         {{ source.label | transloco }}
       </button>
-    }
-  `,
-  styles: `
-    button {
-      flex: 1 1 5rem;
-      flex-direction: column;
-      align-self: stretch;
-      justify-content: center;
-      gap: 2px;
-      padding: 12px 8px;
-      font-size: 0.9375rem;
-      text-align: center;
     }
   `,
 })

@@ -30,6 +30,7 @@ import { Page } from '../components/page.ts';
       --width: min(100%, var(--column));
       --height: 100%;
       --background: var(--ground);
+      --backdrop-opacity: 0.4;
     }
   `,
 })

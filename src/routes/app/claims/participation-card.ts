@@ -17,6 +17,7 @@ import { STANDING_TONES } from './standing-tones.ts';
   imports: [IonButton, TranslocoPipe],
   host: { class: 'card stack tight' },
   templateUrl: './participation-card.html',
+  styles: '[role=status] { margin-bottom: 8px; }',
 })
 export class ParticipationCard {
   readonly #account = inject(AccountState);

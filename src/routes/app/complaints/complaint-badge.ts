@@ -18,6 +18,7 @@ const TONES = { draft: 'neutral', filed: 'info', acknowledged: 'info', resolved:
       <span class="badge" data-tone="warning">{{ 'complaints.chaseDue' | transloco }}</span>
     }
   `,
+  styles: ':host { margin-top: 4px; }',
 })
 export class ComplaintBadge {
   readonly complaint = input.required<ComplaintItem>();

@@ -11,7 +11,7 @@ import { DayPipe } from '../components/day.pipe.ts';
   template: `
     <ol class="rows">
       @for (step of complaint().steps; track step.id) {
-        <li class="row">
+        <li class="row wraps">
           <span class="grow">
             {{ 'complaints.step.' + step.kind | transloco }}
             <span class="small">{{ step.day | day }}</span>

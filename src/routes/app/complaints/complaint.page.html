@@ -11,8 +11,9 @@
   }
   @if (complaint) {
     <div #top class="card stack tight">
-      <app-company-label [name]="displayName(complaint)" [detail]="complaint.authority.name" />
-      <app-complaint-badge [complaint]="complaint" />
+      <app-company-label [name]="displayName(complaint)" [detail]="complaint.authority.name">
+        <app-complaint-badge [complaint]="complaint" />
+      </app-company-label>
       @if (complaint.caseNumber; as number) {
         <p>{{ 'complaints.case' | transloco: { number } }}</p>
       }

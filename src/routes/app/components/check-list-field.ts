@@ -1,11 +1,12 @@
 import { Component, input } from '@angular/core';
 import { FieldNotes } from './field-notes.ts';
 import { Field, type Option } from './field.ts';
+import { OptionLabel } from './option-label.ts';
 
 /** Any number of the options, kept in their order. */
 @Component({
   selector: 'app-check-list-field',
-  imports: [FieldNotes],
+  imports: [FieldNotes, OptionLabel],
   template: `
     <fieldset class="stack tight" [attr.aria-describedby]="notesId">
       <legend class="field-label">{{ label() }}</legend>
@@ -16,15 +17,9 @@ import { Field, type Option } from './field.ts';
             <input
               type="checkbox"
               [checked]="field()().value().includes(option.value)"
-              (change)="toggle(option.value)"
-            />
-            <span class="grow">
-              {{ option.label }}
-              @if (option.hint) {
-                <span class="small">{{ option.hint }}</span>
-              }
-            </span>
-          </label>
+              (change)="toggle(option.value)" />
+            <app-option-label [option]="option"
+          /></label>
         }
       </div>
     </fieldset>

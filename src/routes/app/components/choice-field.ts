@@ -2,11 +2,12 @@ import { Component, input } from '@angular/core';
 import { FormField } from '@angular/forms/signals';
 import { FieldNotes } from './field-notes.ts';
 import { Field, type Option } from './field.ts';
+import { OptionLabel } from './option-label.ts';
 
 /** One of a few: as rows with a hint each, or as chips. */
 @Component({
   selector: 'app-choice-field',
-  imports: [FieldNotes, FormField],
+  imports: [FieldNotes, FormField, OptionLabel],
   template: `
     <fieldset class="stack tight" [attr.aria-describedby]="notesId">
       <legend class="field-label">{{ label() }}</legend>
@@ -14,13 +15,8 @@ import { Field, type Option } from './field.ts';
         @for (option of options(); track option.value) {
           <label [class]="look() === 'rows' ? 'row' : 'chip'">
             <input type="radio" [value]="option.value" [formField]="field()" />
-            <span [class.grow]="look() === 'rows'">
-              {{ option.label }}
-              @if (option.hint) {
-                <span class="small">{{ option.hint }}</span>
-              }
-            </span>
-          </label>
+            <app-option-label [option]="option"
+          /></label>
         }
       </div>
       <app-field-notes [id]="notesId" [error]="error()" [hint]="hint()" />

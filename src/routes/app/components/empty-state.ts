@@ -17,6 +17,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
       max-width: 24rem;
       margin-inline: auto;
       padding-block: 32px 8px;
+      text-wrap-style: balance;
     }
     ion-icon {
       align-self: center;

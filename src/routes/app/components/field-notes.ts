@@ -7,7 +7,7 @@ import { afterRenderEffect, Component, input, viewChild, type ElementRef } from 
     @if (error()) {
       <strong #alert class="small toned" data-tone="danger" role="alert">{{ error() }}</strong>
     }
-    @if (hint()) {
+    @if (hint() && hint() !== error()) {
       <span class="small">{{ hint() }}</span>
     }
   `,

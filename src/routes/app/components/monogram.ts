@@ -18,6 +18,11 @@ import { Component, computed, input } from '@angular/core';
       font-size: 18px;
       font-weight: 700;
     }
+    @container (max-width: 12rem) {
+      :host {
+        display: none;
+      }
+    }
   `,
 })
 export class Monogram {

@@ -35,6 +35,7 @@ ion-back-button {
   margin-inline-start: -10px;
 }
 .body {
+  container-type: inline-size;
   padding-block: 4px calc(24px + var(--page-inset-bottom, var(--ion-safe-area-bottom)));
 }
 footer {

@@ -3,7 +3,7 @@
     @if (back(); as href) {
       <ion-back-button [defaultHref]="href" text="" [attr.aria-label]="'common.back' | transloco" />
     }
-    <h1>{{ heading() }}</h1>
+    <h1 tabindex="-1">{{ heading() }}</h1>
     <ng-content select="[actions]" />
   </div>
 </header>

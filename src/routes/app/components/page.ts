@@ -1,14 +1,4 @@
-import {
-  Component,
-  computed,
-  DestroyRef,
-  effect,
-  ElementRef,
-  inject,
-  input,
-  signal,
-  untracked,
-} from '@angular/core';
+import { Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { Title } from '@angular/platform-browser';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
@@ -24,6 +14,8 @@ import { AppState } from '../../../services/app/device/app-state.ts';
 import { DeviceNetwork } from '../../../services/app/device/network.ts';
 import { EmptyState } from './empty-state.ts';
 import { Notice } from './notice.ts';
+import { onScreenEvent } from './screen-events.ts';
+import { catchLostFocus, followWithFocus } from './screen-focus.ts';
 
 const DOUBLE_TAP_MS = 500;
 
@@ -73,7 +65,10 @@ export class Page {
   protected readonly failureIcon = cloudOfflineOutline;
 
   constructor() {
-    this.#followVisibility();
+    onScreenEvent('ionViewWillEnter', () => this.#shown.set(true));
+    onScreenEvent('ionViewWillLeave', () => this.#shown.set(false));
+    followWithFocus();
+    catchLostFocus();
     const title = inject(Title);
     const { online } = inject(DeviceNetwork);
     effect(() => {
@@ -99,21 +94,5 @@ export class Page {
     if (!(target as Element).closest('ion-button')) return;
     justTapped.set(true);
     setTimeout(() => justTapped.set(false), DOUBLE_TAP_MS);
-  }
-
-  /** Ionic keeps visited screens in the document, and tells the screen's own element. */
-  #followVisibility(): void {
-    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    const listening = new AbortController();
-    for (const [type, shown] of [
-      ['ionViewWillEnter', true],
-      ['ionViewWillLeave', false],
-    ] as const) {
-      const follow = ({ target }: Event): void => {
-        if (target === host.parentElement) this.#shown.set(shown);
-      };
-      document.addEventListener(type, follow, { capture: true, signal: listening.signal });
-    }
-    inject(DestroyRef).onDestroy(() => listening.abort());
   }
 }

@@ -21,7 +21,7 @@ import { FormError } from './form-error.ts';
       [attr.aria-busy]="busy()"
       (click)="marked.emit()"
     >
-      {{ 'send.mark' | transloco }}
+      {{ markKey() | transloco }}
     </ion-button>
   `,
 })
@@ -29,6 +29,7 @@ export class SendFooter {
   readonly outgoing = input.required<Outgoing>();
   readonly busy = input.required<boolean>();
   readonly error = input.required<string>();
+  readonly markKey = input('send.mark');
   readonly marked = output();
 
   protected readonly sender = inject(LetterSender);

@@ -29,16 +29,15 @@ import { Notice } from './notice.ts';
         </button>
       }
     </div>
-    <div class="cluster copies">
+    <div class="cluster">
       @for (part of parts(); track part.name) {
-        <button type="button" class="link" (click)="sender.copy(part.text)">
+        <button type="button" class="link tile" (click)="sender.copy(part.text)">
           <ion-icon [icon]="icons.copy" aria-hidden="true" />
           {{ 'send.copy.' + part.name | transloco }}
         </button>
       }
     </div>
   `,
-  styles: '.copies { gap: 0 20px; font-size: 0.9375rem; }',
 })
 export class SendOptions {
   readonly outgoing = input.required<Outgoing>();

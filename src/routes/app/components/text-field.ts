@@ -1,6 +1,8 @@
 import { Component, computed, input, signal } from '@angular/core';
 import { FormField } from '@angular/forms/signals';
+import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslocoPipe } from '@jsverse/transloco';
+import { eyeOffOutline, eyeOutline } from 'ionicons/icons';
 import { DayPipe } from './day.pipe.ts';
 import { FieldNotes } from './field-notes.ts';
 import { Field } from './field.ts';
@@ -11,18 +13,13 @@ const KEYPADS: Partial<Record<Kind, string>> = { email: 'email', url: 'url', dig
 
 @Component({
   selector: 'app-text-field',
-  imports: [DayPipe, FieldNotes, FormField, TranslocoPipe],
+  imports: [DayPipe, FieldNotes, FormField, IonIcon, TranslocoPipe],
   host: { class: 'stack tight' },
   template: `
     <div class="cluster apart">
       <label class="field-label" [for]="id">{{ label() }}</label>
       @if (day(); as day) {
         <span class="small">{{ day | day }}</span>
-      }
-      @if (kind() === 'password') {
-        <button type="button" class="link" (click)="revealed.set(!revealed())">
-          {{ (revealed() ? 'common.hide' : 'common.show') | transloco }}
-        </button>
       }
     </div>
     @if (kind() === 'multiline') {
@@ -36,27 +33,54 @@ const KEYPADS: Partial<Record<Kind, string>> = { email: 'email', url: 'url', dig
         [attr.aria-describedby]="notesId"
       ></textarea>
     } @else {
-      <input
-        class="control"
-        [id]="id"
-        [type]="type()"
-        [formField]="field()"
-        [attr.inputmode]="keypads[kind()]"
-        [attr.autocapitalize]="kind() === 'text' ? null : 'off'"
-        [attr.spellcheck]="kind() === 'text' ? null : false"
-        [attr.autocomplete]="autocomplete()"
-        [attr.aria-invalid]="!!error()"
-        [attr.aria-describedby]="notesId"
-      />
+      <div class="box">
+        <input
+          class="control"
+          [id]="id"
+          [type]="type()"
+          [formField]="field()"
+          [attr.inputmode]="keypads[kind()]"
+          [attr.autocapitalize]="kind() === 'text' ? null : 'off'"
+          [attr.spellcheck]="kind() === 'text' ? null : false"
+          [attr.autocomplete]="autocomplete()"
+          [attr.aria-invalid]="!!error()"
+          [attr.aria-describedby]="notesId"
+        />
+        @if (kind() === 'password') {
+          <button
+            type="button"
+            class="link"
+            [attr.aria-label]="(revealed() ? 'common.hide' : 'common.show') | transloco"
+            (click)="revealed.set(!revealed())"
+          >
+            <ion-icon [icon]="revealed() ? icons.hide : icons.show" aria-hidden="true" />
+          </button>
+        }
+      </div>
     }
     <app-field-notes [id]="notesId" [error]="error()" [hint]="hint()" />
   `,
-  styles: '.link { margin-block: -11px; justify-content: end; font-size: 0.875rem; }',
+  styles: `
+    .box {
+      position: relative;
+      display: flex;
+    }
+    .control:not(:only-child) {
+      padding-inline-end: 48px;
+    }
+    .link {
+      position: absolute;
+      inset: 2px 2px 2px auto;
+      justify-content: center;
+      border-radius: var(--radius-small);
+    }
+  `,
 })
 export class TextField extends Field<string> {
   readonly kind = input<Kind>('text');
   readonly autocomplete = input('off');
 
+  protected readonly icons = { show: eyeOutline, hide: eyeOffOutline };
   protected readonly keypads = KEYPADS;
   protected readonly revealed = signal(false);
   // Spelled out, as the browser may put day and month in another order than the user would.

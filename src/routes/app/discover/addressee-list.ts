@@ -1,51 +1,37 @@
 import { Component, inject, input, signal, viewChild } from '@angular/core';
-import { TranslocoPipe } from '@jsverse/transloco';
 import { Language } from '../../../services/app/language.ts';
 import type { Addressee } from '../../../shared/discovery/addressees.ts';
 import { keyOf } from '../../../shared/discovery/candidates.ts';
-import { CompanyLabel } from '../components/company-label.ts';
 import { AddresseeForm } from './addressee-form.ts';
+import { FoldingRow } from './folding-row.ts';
 import { inParts } from './in-parts.ts';
+import { ShowMore } from './show-more.ts';
 
 /** Each company with exactly what its letter will say about the user. */
 @Component({
   selector: 'app-addressee-list',
-  imports: [AddresseeForm, CompanyLabel, TranslocoPipe],
+  imports: [AddresseeForm, FoldingRow, ShowMore],
   host: { class: 'stack tight' },
   template: `
     <div class="rows">
       @for (addressee of parts.shown(); track keyOf(addressee.choice)) {
         @let key = keyOf(addressee.choice);
-        <div>
-          <button
-            type="button"
-            class="row"
-            [attr.aria-expanded]="opened() === key"
-            (click)="toggle(key)"
-          >
-            <app-company-label [name]="addressee.choice.name" [detail]="given(addressee)">
-              @if (!addressee.reachable) {
-                <strong class="small toned" data-tone="warning">
-                  {{ 'discover.review.noAddress' | transloco }}
-                </strong>
-              } @else if (missing(addressee); as details) {
-                <strong class="small toned" data-tone="warning">
-                  {{ 'discover.review.missing' | transloco: { details } }}
-                </strong>
-              }
-            </app-company-label>
-          </button>
+        <app-folding-row
+          [name]="addressee.choice.name"
+          [detail]="given(addressee)"
+          [open]="opened() === key"
+          (toggled)="toggle(key)"
+        >
+          @if (warning(addressee); as warning) {
+            <strong note class="small toned" data-tone="warning">{{ warning }}</strong>
+          }
           @if (opened() === key) {
             <app-addressee-form [addressee]="addressee" (saved)="opened.set('')" />
           }
-        </div>
+        </app-folding-row>
       }
     </div>
-    @if (parts.hasMore()) {
-      <button type="button" class="link" (click)="parts.showMore()">
-        {{ 'discover.showMore' | transloco }}
-      </button>
-    }
+    <app-show-more [parts]="parts" />
   `,
 })
 export class AddresseeList {
@@ -72,10 +58,12 @@ export class AddresseeList {
     return identifiers.flatMap(({ value }) => value.trim() || []).join(' · ');
   }
 
-  protected missing({ identifiers }: Addressee): string {
-    return identifiers
+  protected warning({ identifiers, reachable }: Addressee): string {
+    if (!reachable) return this.#language.translate('discover.review.noAddress');
+    const details = identifiers
       .filter(({ required, value }) => required && !value.trim())
       .map(({ kind, label }) => label ?? this.#language.translate(`companies.identifier.${kind}`))
       .join(', ');
+    return details && this.#language.translate('discover.review.missing', { details });
   }
 }

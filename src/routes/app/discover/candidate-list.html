@@ -19,28 +19,20 @@
       </label>
     } @else {
       @let open = opened() === row.name;
-      <div>
-        <button
-          type="button"
-          class="row"
-          [attr.aria-expanded]="open"
-          (click)="opened.set(open ? '' : row.name)"
-        >
-          <app-company-label [name]="row.name" [detail]="row.logins.join(', ')">
-            <strong class="small toned" data-tone="info">{{
-              'discover.addAddress' | transloco
-            }}</strong>
-          </app-company-label>
-        </button>
+      <app-folding-row
+        [name]="row.name"
+        [detail]="row.logins.join(', ')"
+        [open]="open"
+        (toggled)="opened.set(open ? '' : row.name)"
+      >
+        <strong note class="small toned" data-tone="info">{{
+          'discover.addAddress' | transloco
+        }}</strong>
         @if (open) {
           <app-site-form [site]="row" />
         }
-      </div>
+      </app-folding-row>
     }
   }
 </div>
-@if (parts.hasMore()) {
-  <button type="button" class="link" (click)="parts.showMore()">
-    {{ 'discover.showMore' | transloco }}
-  </button>
-}
+<app-show-more [parts]="parts" />

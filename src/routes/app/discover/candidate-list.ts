@@ -3,13 +3,15 @@ import { TranslocoPipe } from '@jsverse/transloco';
 import { Selection } from '../../../services/app/discover/selection.ts';
 import { keyOf, type Candidate } from '../../../shared/discovery/candidates.ts';
 import { CompanyLabel } from '../components/company-label.ts';
+import { FoldingRow } from './folding-row.ts';
 import { inParts } from './in-parts.ts';
+import { ShowMore } from './show-more.ts';
 import { SiteForm } from './site-form.ts';
 
 /** Companies to tick. A site of no known company opens a form for its address. */
 @Component({
   selector: 'app-candidate-list',
-  imports: [CompanyLabel, SiteForm, TranslocoPipe],
+  imports: [CompanyLabel, FoldingRow, ShowMore, SiteForm, TranslocoPipe],
   host: { class: 'stack tight' },
   templateUrl: './candidate-list.html',
   styles: `

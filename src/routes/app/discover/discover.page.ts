@@ -19,7 +19,7 @@ import { SelectionButton } from './selection-button.ts';
   selector: 'app-discover-page',
   imports: [CandidateList, IonIcon, Page, RouterLink, SearchBox, SelectionButton, TranslocoPipe],
   templateUrl: './discover.page.html',
-  styleUrl: './discover.page.css',
+  styles: 'details app-candidate-list { --inset: 16px; }',
 })
 export class DiscoverPage {
   readonly #companies = inject(CompaniesState);

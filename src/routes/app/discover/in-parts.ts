@@ -2,7 +2,7 @@ import { computed, signal, type Signal } from '@angular/core';
 
 const ROWS_AT_ONCE = 40;
 
-interface Parts<Row> {
+export interface Parts<Row> {
   shown: Signal<Row[]>;
   hasMore: Signal<boolean>;
   showMore: () => void;

@@ -9,7 +9,7 @@
           {{ 'discover.queue.skip' | transloco }}
         </button>
       </div>
-      <div class="track"><div [style.width.%]="(100 * passed()) / total()"></div></div>
+      <app-progress-bar [share]="passed() / total()" />
     </div>
   }
   @if (runner.request(); as request) {
@@ -45,21 +45,13 @@
     </app-empty-state>
   }
   @if (runner.outgoing(); as outgoing) {
-    <div footer class="stack tight">
-      <app-form-error [message]="runner.error()" />
-      @let channel = sender.offeredWay(outgoing);
-      @if (channel) {
-        <ion-button (click)="sender.handOver(outgoing, channel)">
-          {{ 'send.way.' + channel | transloco }}
-        </ion-button>
-      }
-      <ion-button
-        [fill]="channel ? 'outline' : 'solid'"
-        [attr.aria-busy]="runner.busy()"
-        (click)="runner.markAndOpenNext()"
-      >
-        {{ (queue.waiting().length > 1 ? 'discover.queue.markAndNext' : 'send.mark') | transloco }}
-      </ion-button>
-    </div>
+    <app-send-footer
+      footer
+      [outgoing]="outgoing"
+      [busy]="runner.busy()"
+      [error]="runner.error()"
+      [markKey]="queue.waiting().length > 1 ? 'discover.queue.markAndNext' : 'send.mark'"
+      (marked)="runner.markAndOpenNext()"
+    />
   }
 </app-page>

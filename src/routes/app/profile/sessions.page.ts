@@ -17,7 +17,7 @@ import { Page } from '../components/page.ts';
       @if (sessions.value(); as list) {
         <ul class="rows">
           @for (session of list; track session.id) {
-            <li class="row">
+            <li class="row wraps">
               <span class="grow" [id]="session.id">
                 <strong>{{ session.device ?? ('sessions.unknown' | transloco) }}</strong>
                 <span class="small">{{

@@ -2,16 +2,17 @@ import { Component, computed, input } from '@angular/core';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { daysBetween, type Day } from '../../../utils/day.ts';
 import { DayPipe } from '../components/day.pipe.ts';
+import { ProgressBar } from '../components/progress-bar.ts';
 import type { Tone } from '../components/tone.ts';
 
 const NEAR_DAYS = 7;
 
 @Component({
   selector: 'app-deadline-bar',
-  imports: [DayPipe, TranslocoPipe],
+  imports: [DayPipe, ProgressBar, TranslocoPipe],
   host: { '[attr.data-tone]': 'tone()' },
   template: `
-    <span class="track"><span [style.width.%]="100 * elapsed()"></span></span>
+    <app-progress-bar [share]="elapsed()" />
     <span class="cluster apart small">
       <strong class="toned">
         {{
@@ -30,17 +31,6 @@ const NEAR_DAYS = 7;
     }
     .cluster {
       row-gap: 0;
-    }
-    .track,
-    .track span {
-      display: block;
-      min-width: 6px;
-      height: 6px;
-      border-radius: 3px;
-      background: var(--tone-tint);
-    }
-    .track span {
-      background: var(--tone);
     }
   `,
 })

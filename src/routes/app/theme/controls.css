@@ -18,7 +18,7 @@
   outline: 3px solid var(--accent);
   outline-offset: 1px;
 }
-:is(h1, main, .ion-page):focus-visible {
+[tabindex='-1']:focus-visible {
   outline: none;
 }
 input:is([type='checkbox'], [type='radio']) {
@@ -97,21 +97,45 @@ textarea.control {
 
 /* A quiet action inside a card or a sentence. */
 .link,
-summary {
-  width: fit-content;
-  min-height: 44px;
-  align-content: center;
-  color: var(--accent);
-  font-weight: 600;
-  text-align: start;
-  cursor: pointer;
-}
-.link {
+:where(summary) {
   display: inline-flex;
   align-items: center;
   gap: 6px;
+  width: fit-content;
   min-width: 44px;
+  min-height: 44px;
+  border-radius: 4px;
+  color: var(--accent);
+  font-weight: 600;
+  text-align: start;
   text-decoration: none;
+  cursor: pointer;
+}
+
+summary::-webkit-details-marker {
+  display: none;
+}
+
+summary:not(.row) {
+  display: flex;
+  gap: 10px;
+  padding-inline-end: 4px;
+}
+
+/* One of a few quiet actions that stand side by side. */
+.link.tile {
+  flex: 1 1 5rem;
+  flex-direction: column;
+  align-self: stretch;
+  justify-content: center;
+  gap: 2px;
+  min-width: min-content;
+  padding: 12px 8px;
+  border-radius: var(--radius);
+  background: var(--surface);
+  font-size: 0.9375rem;
+  text-align: center;
+  overflow-wrap: normal;
 }
 app-notice .link:last-child {
   margin-bottom: -10px;

@@ -20,6 +20,7 @@
   --ion-color-danger-contrast: var(--surface);
   --ion-color-danger-shade: var(--danger);
   --ion-color-danger-tint: var(--danger);
+  --ion-background-color-step-100: var(--accent-tint);
   --ion-text-color-step-150: var(--ink);
   --ion-text-color-step-400: var(--ink-soft);
   --ion-text-color-step-450: var(--ink-soft);
@@ -29,6 +30,7 @@ ion-button {
   --border-radius: var(--radius-small);
   --border-width: 1px;
   --box-shadow: none;
+  --background-focused-opacity: 0;
   --padding-top: 8px;
   --padding-bottom: 8px;
   min-height: 48px;
@@ -41,14 +43,24 @@ ion-button {
 ion-button[fill='clear'] {
   --border-width: 0;
 }
-ion-button.ion-focused {
-  border-radius: var(--radius-small);
+:is(ion-button, ion-back-button, ion-tab-button)::part(native):focus-visible,
+ion-toggle:focus-visible,
+ion-alert .alert-wrapper :is(.alert-button, .alert-input):focus-visible {
   outline: 3px solid var(--accent);
   outline-offset: 2px;
+}
+
+:is(ion-back-button, ion-tab-button)::part(native):focus-visible {
+  border-radius: var(--radius-small);
+  outline-offset: -3px;
 }
 ion-button[aria-busy='true'] {
   opacity: 0.6;
 }
+ion-content::part(scroll) {
+  scroll-padding-block: 16px 48px;
+}
+
 ion-toggle {
   --track-background: var(--outline);
 }
@@ -65,7 +77,40 @@ ion-alert.ios,
 ion-alert.md {
   --background: var(--surface);
 }
+
+ion-alert.md {
+  --min-width: min(20rem, 100vw - 32px);
+  --max-width: min(24rem, 100vw - 32px);
+}
+
+/* The whole dialog scrolls, as it takes the focus and its message does not. */
+ion-alert[class] .alert-wrapper.alert-wrapper {
+  overflow-y: auto;
+  border-radius: var(--radius);
+}
+
+ion-alert[class] .alert-wrapper.alert-wrapper > * {
+  flex: none;
+  max-height: none;
+}
+
+ion-alert[class] .alert-wrapper .alert-button-group {
+  position: sticky;
+  bottom: 0;
+  background: var(--surface);
+}
+
+ion-alert[class] .alert-wrapper .alert-input {
+  margin-block: 0 8px;
+  padding: 11px 14px;
+  border: 1px solid var(--outline);
+  border-radius: var(--radius-small);
+  scroll-margin-block: 6rem;
+}
 ion-alert.md .alert-button.alert-button {
   min-height: 44px;
+  border-radius: 8px;
+  font-size: 1rem;
+  font-weight: 600;
   text-transform: none;
 }

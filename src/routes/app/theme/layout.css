@@ -19,9 +19,6 @@
 .cluster.apart {
   justify-content: space-between;
 }
-.cluster.even > * {
-  flex: 1 1 9rem;
-}
 .card {
   padding: 16px;
   border-radius: var(--radius);
@@ -72,7 +69,23 @@
   border-radius: var(--radius);
   outline-offset: -3px;
 }
-a.row::after {
+.row.row:disabled {
+  background: none;
+  color: var(--ink-soft);
+  cursor: default;
+}
+
+/* What stands at the end of the row goes below its text where large type leaves no room. */
+.row.wraps {
+  flex-wrap: wrap;
+}
+
+.row.wraps > .grow {
+  flex-basis: 8rem;
+}
+
+/* A chevron: to the right where a row leads on, down or up where something unfolds. */
+:is(a.row, .row.leads, .row[aria-expanded], summary)::after {
   content: '';
   flex: none;
   width: 8px;
@@ -80,6 +93,20 @@ a.row::after {
   border: solid var(--outline);
   border-width: 2px 2px 0 0;
   rotate: 45deg;
+}
+
+:is(.row[aria-expanded], summary)::after {
+  translate: 0 -2px;
+  rotate: 135deg;
+}
+
+:is(.row[aria-expanded='true'], [open] > summary)::after {
+  translate: 0 2px;
+  rotate: -45deg;
+}
+
+summary:not(.row)::after {
+  border-color: currentColor;
 }
 
 /* Terms with their values. */

@@ -21,13 +21,19 @@
 }
 h2 {
   flex: 1;
-  font-size: min(1.5rem, 6.4vw);
+  font-size: clamp(1.125rem, 6.4vw, 1.5rem);
   letter-spacing: -0.01em;
 }
 svg {
   flex: none;
   width: min(112px, 28vw);
 }
+@container (max-width: 12rem) {
+  svg {
+    display: none;
+  }
+}
+
 .faint,
 .paper,
 .seal {

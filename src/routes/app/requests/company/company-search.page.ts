@@ -75,8 +75,8 @@ export class CompanySearchPage {
     effect(() => void this.#storage.set('form:company-search', this.search.text()));
   }
 
-  /** Called by Ionic. The frame lets Ionic move the focus to the heading first. */
+  /** Called by Ionic. */
   ionViewDidEnter(): void {
-    requestAnimationFrame(() => this.#host.querySelector('input')?.focus());
+    this.#host.querySelector('input')?.focus();
   }
 }

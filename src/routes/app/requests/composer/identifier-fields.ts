@@ -1,4 +1,4 @@
-import { Component, computed, inject } from '@angular/core';
+import { afterNextRender, Component, computed, inject, Injector } from '@angular/core';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslocoPipe } from '@jsverse/transloco';
 import { addOutline } from 'ionicons/icons';
@@ -44,6 +44,7 @@ export const FIELD_KINDS = {
   `,
 })
 export class IdentifierFields extends Field<Identifier[]> {
+  readonly #injector = inject(Injector);
   readonly #language = inject(Language);
 
   protected readonly addIcon = addOutline;
@@ -57,5 +58,8 @@ export class IdentifierFields extends Field<Identifier[]> {
 
   protected add(): void {
     this.field()().value.update((identifiers) => [...identifiers, freeIdentifier('')]);
+    afterNextRender(() => [...this.field()].at(-1)?.value().focusBoundControl(), {
+      injector: this.#injector,
+    });
   }
 }

@@ -75,7 +75,7 @@ const LINKS = [
         type="button"
         class="row"
         [disabled]="!allowed"
-        [class.soft]="!allowed"
+        [class.leads]="allowed"
         (click)="escalate()"
       >
         <ion-icon
@@ -96,7 +96,7 @@ const LINKS = [
       </button>
     }
   `,
-  styles: ':host { display: block; } :host:empty { display: none; } :disabled { cursor: default; }',
+  styles: ':host { display: block; } :host:empty { display: none; }',
 })
 export class RequestActions {
   readonly request = input.required<RequestDetail>();

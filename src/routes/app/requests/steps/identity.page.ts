@@ -54,6 +54,7 @@ import { RequestScreen } from '../request-screen.ts';
       }
     </app-page>
   `,
+  styles: 'app-text-field { margin-top: 8px; }',
 })
 export class IdentityPage extends RequestScreen {
   protected readonly form = new Form({

@@ -1,0 +1,48 @@
+import { DestroyRef, ElementRef, inject } from '@angular/core';
+import { onScreenEvent } from './screen-events.ts';
+
+/**
+ * Gives a new screen's heading the focus, and on the way back the control that led away.
+ * Ionic's own focus manager would take that control out of the tab order for good.
+ */
+export function followWithFocus(): void {
+  const frame = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  const hasFocus = (): boolean => frame.contains(document.activeElement);
+  let leftAt: Element | null = null;
+
+  onScreenEvent('ionViewWillLeave', () => {
+    const active = hasFocus() ? document.activeElement : null;
+    leftAt = active?.shadowRoot?.activeElement ?? active;
+  });
+  onScreenEvent('ionViewDidEnter', () => {
+    for (const target of [leftAt, frame.querySelector('h1')]) {
+      if (!hasFocus() && target instanceof HTMLElement) target.focus({ preventScroll: true });
+    }
+  });
+}
+
+/** When the focused control goes away, what stood around it takes the focus, or else the heading. */
+export function catchLostFocus(): void {
+  const frame = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  let control: HTMLElement | undefined;
+  let around: HTMLElement[] = [];
+
+  frame.addEventListener('focusin', (event) => {
+    [control, ...around] = event
+      .composedPath()
+      .filter((node) => node instanceof HTMLElement)
+      .filter((node) => frame.contains(node));
+  });
+  const observer = new MutationObserver(() => {
+    if (control?.isConnected !== false) return;
+    control = undefined;
+    for (const target of [...around, ...frame.querySelectorAll('h1')]) {
+      if (document.activeElement !== document.body) return;
+      // A tab index on a shadow root's host would take all inside it out of the tab order.
+      if (!target.shadowRoot) target.tabIndex = -1;
+      target.focus({ preventScroll: true });
+    }
+  });
+  observer.observe(frame, { childList: true, subtree: true });
+  inject(DestroyRef).onDestroy(() => observer.disconnect());
+}
