@@ -1,9 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { MAX_FILE_BYTES } from '../../src/shared/contracts/attachments.contract.ts';
 import { attach, choose, noise, pdfOfSize, picture } from '../support/attachments.ts';
 import { expect, expectAccessible, test as base } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
+import { download } from '../support/downloads.ts';
+import { button } from '../support/locators.ts';
 import { sentRequest } from '../support/requests.ts';
 
 const test = base.extend({
@@ -22,8 +23,6 @@ const test = base.extend({
 });
 
 const pdf = (name, size) => ({ name, mimeType: 'application/pdf', buffer: pdfOfSize(size) });
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: typeof name === 'string' });
 
 test('files are added, previewed, downloaded and removed', async ({ page, item }) => {
   const { section } = item;
@@ -40,17 +39,13 @@ test('files are added, previewed, downloaded and removed', async ({ page, item }
   await expect(button(section, /kB$/)).toHaveCount(3);
   await expectAccessible(page);
 
-  const downloading = page.waitForEvent('download');
-  await button(section, /^Reply <b>\.pdf/).click();
-  expect((await readFile(await (await downloading).path())).equals(reply.buffer)).toBe(true);
+  expect((await download(button(section, /^Reply <b>\.pdf/))).bytes).toEqual(reply.buffer);
 
   await button(section, /^shot\.png/)
     .first()
     .click();
   await expect(page.getByRole('img', { name: 'shot.png' })).toHaveJSProperty('naturalWidth', 80);
-  const saving = page.waitForEvent('download');
-  await button(page, 'Download').click();
-  expect((await saving).suggestedFilename()).toBe('shot.png');
+  expect((await download(button(page, 'Download'))).name).toBe('shot.png');
   await expectAccessible(page);
   await button(page, 'Close').click();
 
@@ -212,9 +207,7 @@ test.describe('the ID editor', () => {
     }
     await expectAccessible(page);
 
-    const downloading = page.waitForEvent('download');
-    await button(editor, 'Save for your e-mail').click();
-    const saved = await readFile(await (await downloading).path());
+    const { bytes: saved } = await download(button(editor, 'Save for your e-mail'));
     expect(uploads).toEqual([]);
     await button(editor, 'Attach this copy').click();
     await expect(button(item.section, /^ID copy\.jpg/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, settled } from '../support/browser.ts';
-import { press, test } from '../support/discover.ts';
-import { button, frontOf } from '../support/locators.ts';
+import { test } from '../support/discover.ts';
+import { button, frontOf, press } from '../support/locators.ts';
 import { draftRequest, sentRequest } from '../support/requests.ts';
 
 test.skip(({ platform }) => platform !== 'web', 'Only a browser has its own Back and tabs');

@@ -2,6 +2,7 @@ import { expect, expectAccessible, test } from '../support/browser.ts';
 import { addClaim, EXTERNAL, joinClaim } from '../support/claims.ts';
 import { ok } from '../support/client.ts';
 import { button } from '../support/locators.ts';
+import { catchPages } from '../support/mail-links.ts';
 import { customCompany, draftRequest } from '../support/requests.ts';
 
 async function answerAndJoin(front, answer, { consent = true } = {}) {
@@ -61,11 +62,11 @@ test('registering stays a to-do until the user confirms it', async ({
 }) => {
   const user = await server.signUp();
   await joinClaim(user, await addClaim(server, EXTERNAL));
-  await page.addInitScript(() => (window.open = (url) => void (window.opened = url)));
+  const urls = await catchPages(page);
   await openAs(user, '/claims');
   await front.getByRole('link', { name: 'To do: register' }).click();
   await button(front, 'Go to the organiser').click();
-  await expect.poll(() => page.evaluate(() => window.opened)).toBe(EXTERNAL.joinUrl);
+  await expect.poll(() => urls).toEqual([EXTERNAL.joinUrl]);
   await expect(front).toContainText('You have not joined yet');
   await expect(front).not.toContainText('will contact you');
 

@@ -1,30 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import { attach, pdfOfSize } from '../support/attachments.ts';
 import { expect, expectAccessible, test } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
 import { DESCRIPTION, draftComplaint, filedComplaint, pdfWith } from '../support/complaints.ts';
+import { download } from '../support/downloads.ts';
 import { button } from '../support/locators.ts';
-import { catchMailLinks, countTaps } from '../support/mail-links.ts';
+import { catchMailLinks, catchPages, countTaps } from '../support/mail-links.ts';
 import { pdfText } from '../support/pdf-text.ts';
 import { overdueRequest, sentRequest } from '../support/requests.ts';
 
 const composerOf = ({ id }) => `/requests/complaints/new?request=${id}`;
-
-/** Notes the outside pages that the app opens, and loads none. */
-async function catchPages(page) {
-  const urls = [];
-  await page.exposeFunction('pageOpened', (url) => void urls.push(url));
-  await page.addInitScript(() => void (window.open = (url) => void window.pageOpened(url)));
-  return urls;
-}
-
-async function downloaded(page, control) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: 60_000 }),
-    control.click(),
-  ]);
-  return readFile(await download.path());
-}
 
 test('acceptance 6: a complaint is pre-filled and recorded', async ({
   server,
@@ -104,7 +88,7 @@ test('another authority asks for an address and for signed paper', async ({
   await button(front, 'Write the complaint').click();
   await expect(front.getByText('wants a signature')).toBeVisible();
   await expect(front.getByText('Open in mail app')).toHaveCount(0);
-  const text = await pdfText(await downloaded(page, button(front, 'Get PDF for the post')));
+  const text = await pdfText((await download(button(front, 'Get PDF for the post'))).bytes);
   expect(text).toMatch(/place of work.*Hauptstraße 1, 10115 Berlin/);
 });
 
@@ -132,12 +116,7 @@ test('the composer names the day to wait for, and edits the draft it made', asyn
   expect(await ok(user.get('/complaints'))).toHaveLength(1);
 });
 
-test('a broken exhibit is named and offered separately', async ({
-  server,
-  openAs,
-  front,
-  page,
-}) => {
+test('a broken exhibit is named and offered separately', async ({ server, openAs, front }) => {
   test.slow();
   const user = await server.signUp({ country: 'IE' });
   const { id, requestId } = await draftComplaint(server, user);
@@ -149,11 +128,11 @@ test('a broken exhibit is named and offered separately', async ({
   await openAs(user, `/requests/complaints/${id}`);
   await front.getByLabel('own.pdf').click();
   await expect(front.getByText('Left out')).toBeVisible();
-  expect(await pdfText(await downloaded(page, button(front, 'Save the PDF')))).not.toContain(
+  expect(await pdfText((await download(button(front, 'Save the PDF'))).bytes)).not.toContain(
     'Private',
   );
   await expect(front.getByText('Send it separately: broken.pdf')).toBeVisible();
-  expect(await downloaded(page, button(front, 'Save this file'))).toEqual(broken);
+  expect((await download(button(front, 'Save this file'))).bytes).toEqual(broken);
 });
 
 test('a silent authority is chased, and the complaint reads offline', async ({

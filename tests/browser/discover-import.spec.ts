@@ -1,7 +1,8 @@
 import { choose } from '../support/attachments.ts';
 import { expect, expectAccessible } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
-import { addShops, pasteSites, press, shopExport, test } from '../support/discover.ts';
+import { addShops, pasteSites, shopExport, test } from '../support/discover.ts';
+import { press } from '../support/locators.ts';
 
 const importFile = (front, file) =>
   choose(front.getByRole('button', { name: 'Choose a CSV file' }), file);

@@ -1,9 +1,10 @@
 import { expect, expectAccessible } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
 import { findCompany } from '../support/companies.ts';
-import { pasteSites, press, test as base } from '../support/discover.ts';
+import { pasteSites, test as base } from '../support/discover.ts';
 import { leakFixtures } from '../support/leak-fixtures.ts';
 import { giveLeaks } from '../support/leaks.ts';
+import { press } from '../support/locators.ts';
 import { sentRequest } from '../support/requests.ts';
 
 const test = base.extend(leakFixtures('hibp'));

@@ -1,13 +1,14 @@
 import { expect, settled } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
 import { draftComplaint } from '../support/complaints.ts';
-import { pasteSites, press, test } from '../support/discover.ts';
+import { pasteSites, test } from '../support/discover.ts';
+import { button, press } from '../support/locators.ts';
 
 /** Time stands almost still until `between` shows, so the second tap is quick on any machine. */
-async function doubleTap(page, button, between) {
-  await button.tap({ trial: true });
+async function doubleTap(page, target, between) {
+  await target.tap({ trial: true });
   await settled(page);
-  const { x, y, width, height } = await button.boundingBox();
+  const { x, y, width, height } = await target.boundingBox();
   const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
   await page.clock.pauseAt(Date.now() + 60_000);
   await tap();
@@ -26,16 +27,14 @@ test.beforeEach(({ page }) => page.clock.install());
 
 test('on Save draft marks nothing as sent', async ({ page, user, openAs, front }) => {
   await openAs(user, '/requests/new/spotify');
-  const button = (name) => front.getByRole('button', { name });
-  await doubleTap(page, button('Save draft'), button('Mark as sent'));
+  await doubleTap(page, button(front, 'Save draft'), button(front, 'Mark as sent'));
   expect(await statusesOf(user, '/requests')).toEqual(['draft']);
 });
 
 test('on Mark as filed records no reply', async ({ page, server, openAs, front }) => {
   const user = await server.signUp();
   await openAs(user, `/requests/complaints/${(await draftComplaint(server, user)).id}`);
-  const button = (name) => front.getByRole('button', { name });
-  await doubleTap(page, button('Mark as filed'), button('The authority replied'));
+  await doubleTap(page, button(front, 'Mark as filed'), button(front, 'The authority replied'));
   expect(await statusesOf(user, '/complaints')).toEqual(['filed']);
 });
 
@@ -45,7 +44,6 @@ test('in the queue marks one letter', async ({ page, user, openAs, front }) => {
   await press(front, 'Tick all');
   await press(front, 'Write to 2 companies');
   await press(front, 'Create 2 drafts');
-  const button = front.getByRole('button', { name: 'Mark as sent' });
-  await doubleTap(page, button, front.getByText('Letter 2 of 2'));
+  await doubleTap(page, button(front, /^Mark as sent/), front.getByText('Letter 2 of 2'));
   expect((await statusesOf(user, '/requests')).sort()).toEqual(['draft', 'sent']);
 });

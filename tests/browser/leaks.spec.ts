@@ -3,6 +3,7 @@ import { test as base, expect, expectAccessible } from '../support/browser.ts';
 import { addClaim } from '../support/claims.ts';
 import { leakFixtures } from '../support/leak-fixtures.ts';
 import { giveLeaks, lastCodeFor } from '../support/leaks.ts';
+import { press } from '../support/locators.ts';
 
 const REFUSAL = "Couldn't check now, try later";
 
@@ -14,8 +15,6 @@ const test = base.extend({
     await use(user);
   },
 });
-
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 for (const [provider, credit, date] of [
   ['xposedornot', 'XposedOrNot', 'March 2024'],

@@ -1,14 +1,9 @@
 import { expect, expectAccessible, test } from '../support/browser.ts';
-import { ok, PASSWORD } from '../support/client.ts';
+import { ok } from '../support/client.ts';
+import { enter } from '../support/locators.ts';
 import { draftRequest, sentRequest } from '../support/requests.ts';
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
-
-async function signIn(front, { email }) {
-  await front.getByLabel('E-mail').fill(email);
-  await front.getByLabel('Password').fill(PASSWORD);
-  await front.getByLabel('Password').press('Enter');
-}
 
 test.describe('with the service worker', () => {
   test.use({
@@ -104,13 +99,13 @@ test.describe('when the session ends in the middle of a form', () => {
   }) => {
     const user = await interrupt({ page, server, openAs, front });
     expect(await stored(page)).not.toMatch(/Netflix|session:/);
-    await signIn(front, user);
+    await enter(front, user.email);
     await expect(front.getByLabel('Note (optional)')).toHaveValue('Keep me');
   });
 
   test('another account never sees the form', async ({ page, server, openAs, front }) => {
     await interrupt({ page, server, openAs, front });
-    await signIn(front, await server.signUp());
+    await enter(front, (await server.signUp()).email);
     await expect(front.getByLabel('Note (optional)')).toHaveValue('');
     expect(await stored(page)).not.toContain('Keep me');
   });

@@ -1,9 +1,9 @@
 import { unzipSync } from 'fflate';
-import { readFile } from 'node:fs/promises';
 import { signInAgain } from '../support/account.ts';
 import { storedFiles } from '../support/attachments.ts';
 import { test as base, expect, expectAccessible } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
+import { download } from '../support/downloads.ts';
 import { useEveryFeature } from '../support/every-feature.ts';
 import { leakFixtures } from '../support/leak-fixtures.ts';
 import { button, enter } from '../support/locators.ts';
@@ -100,19 +100,14 @@ test('a double tap asks once, and Back takes the question away', async ({
   await expect(page.locator('ion-alert')).toHaveCount(0);
 });
 
-test('both exports are downloaded', async ({ page, front, server, standIn, openAs }) => {
+test('both exports are downloaded', async ({ front, server, standIn, openAs }) => {
   const { user, marker } = await useEveryFeature(server, standIn);
   await openAs(user, '/profile');
-  const download = async (name, fileName) => {
-    const [file] = await Promise.all([
-      page.waitForEvent('download'),
-      front.getByRole('button', { name }).click(),
-    ]);
-    expect(file.suggestedFilename()).toMatch(fileName);
-    return readFile(await file.path());
-  };
-  expect(
-    JSON.parse(await download(/Export my data/, /^data-rights-[\d-]+\.json$/)).user.fullName,
-  ).toBe(marker);
-  expect(Object.keys(unzipSync(await download(/Export with files/, /\.zip$/)))).toHaveLength(8);
+  const json = await download(button(front, /Export my data/));
+  const zip = await download(button(front, /Export with files/));
+
+  expect(json.name).toMatch(/^data-rights-[\d-]+\.json$/);
+  expect(JSON.parse(json.bytes).user.fullName).toBe(marker);
+  expect(zip.name).toMatch(/\.zip$/);
+  expect(Object.keys(unzipSync(zip.bytes))).toHaveLength(8);
 });

@@ -1,6 +1,7 @@
 import { expect } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
-import { press, test } from '../support/discover.ts';
+import { test } from '../support/discover.ts';
+import { press } from '../support/locators.ts';
 import { draftRequest, recordReply, sentRequest } from '../support/requests.ts';
 
 const stored = (user, { id }) => ok(user.get(`/requests/${id}`));

@@ -1,8 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 import { expect, test } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
-import { catchMailLinks, countTaps } from '../support/mail-links.ts';
+import { download } from '../support/downloads.ts';
+import { button } from '../support/locators.ts';
+import { catchMailLinks, catchPages, countTaps } from '../support/mail-links.ts';
 import { customCompany, draftRequest } from '../support/requests.ts';
 
 const NOTE = '100% & a+b#c {name} <b>Ș Ł Ő Ħ Ω Ж</b>\nsecond line';
@@ -59,11 +60,8 @@ test.describe('on a phone', () => {
     await front.getByRole('button', { name: 'Copy letter' }).click();
     await expect.poll(() => clipboard(page)).toContain(NOTE);
 
-    const download = page.waitForEvent('download');
-    await front.getByRole('button', { name: /Get PDF for the post/ }).click();
-    const { text } = await extractText(
-      new Uint8Array(await readFile(await (await download).path())),
-    );
+    const { bytes } = await download(button(front, /Get PDF for the post/));
+    const { text } = await extractText(new Uint8Array(bytes));
     expect(text.join('\n')).toContain(NOTE);
     await expect(front.getByRole('radio', { name: 'Post' })).toBeChecked();
   });
@@ -96,11 +94,11 @@ test('a company with only a form, or only an address, is offered that way', asyn
   const user = await server.signUp();
   const formUrl = 'https://forms.example/privacy';
   const byForm = await customCompany(user, { privacyEmail: null, formUrl });
-  await page.addInitScript(() => (window.open = (url) => void (window.opened = url)));
+  const urls = await catchPages(page);
   await openAs(user, `/requests/new/${byForm.id}`);
   await front.getByRole('button', { name: 'Copy and open their form' }).click();
   await expect(front.locator('app-send-options .row')).toHaveCount(1);
-  await expect.poll(() => page.evaluate(() => window.opened)).toBe(formUrl);
+  await expect.poll(() => urls).toEqual([formUrl]);
   expect(await clipboard(page)).toContain('Article 15');
 
   const byPost = await customCompany(user, {
@@ -108,9 +106,7 @@ test('a company with only a form, or only an address, is offered that way', asyn
     address: '1 Quay Street\nDublin\nIreland',
   });
   await page.goto(`/requests/new/${byPost.id}`);
-  const download = page.waitForEvent('download');
-  await front.getByRole('button', { name: 'Get PDF for the post' }).click();
-  expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
+  expect((await download(button(front, 'Get PDF for the post'))).name).toMatch(/\.pdf$/);
   await expect(front.getByRole('button', { name: 'Copy address' })).toHaveCount(0);
 });
 

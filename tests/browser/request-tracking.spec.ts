@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, test } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
+import { download } from '../support/downloads.ts';
+import { button, press } from '../support/locators.ts';
 import { catchMailLinks, countTaps } from '../support/mail-links.ts';
 import { overdueRequest, recordReply, sentRequest } from '../support/requests.ts';
 
@@ -8,7 +9,6 @@ async function reply(front, kind) {
   await front.getByRole('button', { name: 'They replied' }).click();
   await front.getByRole('radio', { name: kind, exact: true }).check();
 }
-const save = (front) => front.getByRole('button', { name: 'Save', exact: true }).click();
 
 test('acceptance 4: an extension moves the deadline, once', async ({
   page,
@@ -25,7 +25,7 @@ test('acceptance 4: an extension moves the deadline, once', async ({
   const inTime = front.getByRole('group', { name: 'Did they tell you by 12 April 2027?' });
   await expect(inTime.getByRole('radio', { name: 'Yes' })).toBeChecked();
   await expectAccessible(page);
-  await save(front);
+  await press(front, 'Save');
 
   await expect(front.locator('.badge')).toHaveText('Extended');
   await expect(front.getByText('Due 10 Jun 2027')).toBeVisible();
@@ -87,7 +87,7 @@ test('what the checklist finds missing goes into the follow-up', async ({
   const user = await server.signUp();
   await openAs(user, `/requests/${(await sentRequest(user)).id}`);
   await reply(front, 'They answered');
-  await save(front);
+  await press(front, 'Save');
   await front.getByRole('button', { name: 'Check their answer' }).click();
   await front.getByRole('checkbox', { name: 'Who gets it, by name' }).check();
   await expectAccessible(page);
@@ -104,7 +104,7 @@ test('a refusal that is probably right is called so', async ({ server, openAs, f
   await openAs(user, `/requests/${(await sentRequest(user, { type: 'erase_full' })).id}`);
   await reply(front, 'They refused');
   await front.getByLabel('The reason they gave').selectOption('retention');
-  await save(front);
+  await press(front, 'Save');
   await front.getByRole('button', { name: 'Send a follow-up' }).click();
   await expect(front.getByText('They are probably right.')).toBeVisible();
 });
@@ -118,7 +118,7 @@ test('a reply before the sending is refused, and the form is kept', async ({
   await openAs(user, `/requests/${(await sentRequest(user)).id}`);
   await reply(front, 'They refused');
   await front.getByLabel('Date of the reply').fill('2020-01-01');
-  await save(front);
+  await press(front, 'Save');
   await expect(front.getByLabel('Date of the reply')).toHaveAccessibleDescription(/or a later day/);
   await expect(front.getByRole('radio', { name: 'They refused' })).toBeChecked();
 });
@@ -131,7 +131,7 @@ test('a bounce stops the clock, and both attempts stay on the timeline', async (
   const user = await server.signUp();
   await openAs(user, `/requests/${(await sentRequest(user)).id}`);
   await reply(front, 'My letter bounced');
-  await save(front);
+  await press(front, 'Save');
   await expect(front.locator('.badge')).toHaveText('Draft');
   await front.getByRole('button', { name: 'Send it again' }).click();
   await front.getByRole('link', { name: 'Use another address' }).click();
@@ -165,7 +165,6 @@ test('an answered identity check pauses the legal deadline', async ({
 });
 
 test('closing can be undone, and the deadline goes into a calendar', async ({
-  page,
   server,
   openAs,
   front,
@@ -178,11 +177,8 @@ test('closing can be undone, and the deadline goes into a calendar', async ({
   await front.getByRole('button', { name: 'Undo' }).click();
   await expect(front.locator('.badge')).toHaveText('Sent');
 
-  const download = page.waitForEvent('download');
-  await front.getByRole('button', { name: /calendar/ }).click();
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    dueAt.replaceAll('-', ''),
-  );
+  const { bytes } = await download(button(front, /calendar/));
+  expect(bytes.toString()).toContain(dueAt.replaceAll('-', ''));
 });
 
 test('a wrong address can be reported to the operator', async ({ page, server, openAs, front }) => {

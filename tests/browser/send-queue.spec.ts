@@ -1,6 +1,7 @@
 import { expect, expectAccessible } from '../support/browser.ts';
 import { ok } from '../support/client.ts';
-import { markAsSent, pasteSites, press, test } from '../support/discover.ts';
+import { markAsSent, pasteSites, test } from '../support/discover.ts';
+import { press } from '../support/locators.ts';
 import { countTaps } from '../support/mail-links.ts';
 
 const TEN = 'Spotify Netflix Zalando Deezer Airbnb Ryanair Dropbox Strava Duolingo Etsy'.split(' ');

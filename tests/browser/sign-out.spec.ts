@@ -1,7 +1,7 @@
 import { choose, pdfOfSize } from '../support/attachments.ts';
 import { expect } from '../support/browser.ts';
-import { press, test } from '../support/discover.ts';
-import { button } from '../support/locators.ts';
+import { test } from '../support/discover.ts';
+import { button, press } from '../support/locators.ts';
 import { draftRequest, overdueRequest, sentRequest } from '../support/requests.ts';
 
 const question = (page) => page.getByRole('alertdialog', { name: 'Sign out without saving?' });

@@ -1,13 +1,12 @@
 import { expect, test as base } from './browser.ts';
 import { addCompany } from './companies.ts';
+import { press } from './locators.ts';
 import { catchMailLinks } from './mail-links.ts';
 
 export const test = base.extend({
   user: async ({ server }, use) => use(await server.signUp({ country: 'DE' })),
   mails: [async ({ page }, use) => use(await catchMailLinks(page)), { auto: true }],
 });
-
-export const press = (scope, name) => scope.getByRole('button', { name }).tap();
 
 /** Companies "Shop 1" at shop-1.example, and so on. */
 export async function addShops(server, count) {

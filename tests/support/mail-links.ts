@@ -18,6 +18,14 @@ export async function catchMailLinks(page) {
   return mails;
 }
 
+/** Notes the outside pages that the app opens, and loads none. */
+export async function catchPages(page) {
+  const urls = [];
+  await page.exposeFunction('pageOpened', (url) => void urls.push(url));
+  await page.addInitScript(() => void (window.open = (url) => void window.pageOpened(url)));
+  return urls;
+}
+
 /** Counts what the user taps. */
 export async function countTaps(page) {
   const taps = { count: 0 };

@@ -3,6 +3,7 @@ import { cacheFile } from '../../stand-ins/bridge/file-plugins.ts';
 import { attach, choose, pdfOfSize, picture } from '../../support/attachments.ts';
 import { expect, settled, test } from '../../support/browser.ts';
 import { ok } from '../../support/client.ts';
+import { button } from '../../support/locators.ts';
 import { sentRequest } from '../../support/requests.ts';
 
 const photo = async (name) => ({
@@ -51,19 +52,18 @@ test('camera, gallery and picker attach, and cancelling is no error', async ({
 }) => {
   const user = await server.signUp();
   await openAs(user, `/requests/${(await sentRequest(user)).id}`);
-  const source = (name) => front.getByRole('button', { name, exact: true });
 
   for (const name of ['Camera', 'Gallery', 'Files']) {
     phone.nextSheet = 'cancel';
-    await source(name).click();
+    await button(front, name).click();
     await expect.poll(() => phone.nextSheet).toBeUndefined();
   }
-  await choose(source('Camera'), await photo('IMG_1.jpg'));
+  await choose(button(front, 'Camera'), await photo('IMG_1.jpg'));
   await expect(front.getByRole('button', { name: 'Remove photo.jpg' })).toHaveCount(1);
   expect(phone.files.size).toBe(0);
-  await choose(source('Gallery'), [await photo('IMG_2.jpg'), await photo('IMG_3.jpg')]);
+  await choose(button(front, 'Gallery'), [await photo('IMG_2.jpg'), await photo('IMG_3.jpg')]);
   await expect(front.getByRole('button', { name: 'Remove photo.jpg' })).toHaveCount(3);
-  await choose(source('Files'), {
+  await choose(button(front, 'Files'), {
     name: 'Réponse 1.pdf',
     mimeType: 'application/pdf',
     buffer: pdfOfSize(),
@@ -74,7 +74,7 @@ test('camera, gallery and picker attach, and cancelling is no error', async ({
   await expect(page.locator('ion-toast')).toHaveCount(0);
 
   phone.nextSheet = 'deny';
-  await source('Camera').click();
+  await button(front, 'Camera').click();
   await expect(page.locator('ion-toast')).toContainText('Allow it in your phone');
 });
 
