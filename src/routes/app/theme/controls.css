@@ -127,7 +127,6 @@ summary:not(.row) {
   flex: 1 1 5rem;
   flex-direction: column;
   align-self: stretch;
-  justify-content: center;
   gap: 2px;
   min-width: min-content;
   padding: 12px 8px;

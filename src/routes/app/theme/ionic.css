@@ -9,6 +9,7 @@
   --ion-toolbar-color: var(--ink);
   --ion-overlay-background-color: var(--surface);
   --ion-tab-bar-background: var(--surface);
+  --ion-tab-bar-background-focused: transparent;
   --ion-tab-bar-border-color: var(--line);
   --ion-tab-bar-color: var(--ink-soft);
   --ion-tab-bar-color-selected: var(--accent);
@@ -54,6 +55,11 @@ ion-alert .alert-wrapper :is(.alert-button, .alert-input):focus-visible {
   border-radius: var(--radius-small);
   outline-offset: -3px;
 }
+ion-toggle:focus-visible {
+  border-radius: 4px;
+  outline-offset: 6px;
+}
+
 ion-button[aria-busy='true'] {
   opacity: 0.6;
 }
