@@ -11,3 +11,8 @@ it.each([
 ])('writes a day in %s: %s, %s', (language, template, day, expected) => {
   expect(formatMessage(language, template, { day: formatDay(language, day) })).toBe(expected);
 });
+
+it('leaves Greek values as they are', () => {
+  const value = 'τις 1η και 2η παραγγελίες';
+  expect(formatMessage('el', '{label}: {value}', { label: 'Α', value })).toBe(`Α: ${value}`);
+});

@@ -18,14 +18,19 @@ const messageFormat = memoize((language: string) =>
   ),
 );
 
+/** The first of a month takes the singular article, and every other day the plural. */
+function withGreekArticles(template: string, values?: Values): string {
+  return template.replace(/(?:Στις|σ?τις)(?= \{(\w+)\})/g, (article, name: string) => {
+    if (!String(values?.[name]).startsWith('1η ')) return article;
+    return article === 'Στις' ? 'Την' : 'την';
+  });
+}
+
 /** Fills an ICU template. Values are inserted as they are and never read as a template. */
 export function formatMessage(language: string, template: string, values?: Values): string {
   if (!template.includes('{')) return template;
-  const text = String(messageFormat(language)(template).format(values));
-  // In Greek the first of a month takes the singular article, and every other day the plural.
-  return language === 'el'
-    ? text.replace(/Στις(?= 1η )/g, 'Την').replace(/σ?τις(?= 1η )/g, 'την')
-    : text;
+  const fitted = language === 'el' ? withGreekArticles(template, values) : template;
+  return String(messageFormat(language)(fitted).format(values));
 }
 
 const dayFormat = memoize((language: string) =>
