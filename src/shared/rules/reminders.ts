@@ -6,8 +6,13 @@ export interface Reminder {
   day: Day;
 }
 
+interface Deadline {
+  status: RequestStatus;
+  dueAt: Day | null;
+}
+
 /** The reminders of a request, earliest first. It has none unless its clock is running. */
-export function remindersFor(request: { status: RequestStatus; dueAt: Day | null }): Reminder[] {
+export function remindersFor(request: Deadline): Reminder[] {
   const { status, dueAt } = request;
   if (dueAt === null || !isRunning(status)) return [];
   return [
@@ -15,4 +20,9 @@ export function remindersFor(request: { status: RequestStatus; dueAt: Day | null
     { kind: 'day', day: addDays(dueAt, -1) },
     { kind: 'overdue', day: addDays(dueAt, 1) },
   ];
+}
+
+/** The last one whose day has come. */
+export function latestReminder(request: Deadline, today: Day): Reminder | undefined {
+  return remindersFor(request).findLast(({ day }) => day <= today);
 }

@@ -1,4 +1,4 @@
-import { remindersFor, type Reminder } from '../../../shared/rules/reminders.ts';
+import { latestReminder, type Reminder } from '../../../shared/rules/reminders.ts';
 import { dayAt } from '../../../utils/day-at.ts';
 import type { Day } from '../../../utils/day.ts';
 import { findUser, todayOf, type User } from '../account/user.ts';
@@ -16,7 +16,7 @@ const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
 /** After downtime only the latest reminder is worth sending. */
 function attend(before: Dossier, today: Day): { after: Dossier; toMail?: Reminder['kind'] } {
   const { progress, remindedOn } = before.request;
-  const latest = remindersFor(progress).findLast(({ day }) => day <= today);
+  const latest = latestReminder(progress, today);
   if (!latest) return { after: before };
   const isNew = remindedOn === null || latest.day > remindedOn;
   const request = { ...before.request, remindedOn: isNew ? latest.day : remindedOn };

@@ -15,6 +15,7 @@ import { Feedback } from '../../../../services/app/feedback.ts';
 import { RequestPapers } from '../../../../services/app/requests/request-papers.ts';
 import type { RequestDetail } from '../../../../shared/contracts/requests.contract.ts';
 import type { NextStep } from '../../../../shared/rules/next-step.ts';
+import { latestReminder } from '../../../../shared/rules/reminders.ts';
 import {
   allowedReplies,
   allows,
@@ -114,9 +115,8 @@ export class RequestActions {
   protected readonly isRunning = isRunning;
   /** Only the server's job marks a request as overdue, so one that is recorded late waits for it. */
   protected readonly escalateHint = computed(() => {
-    const { status, dueAt } = this.request();
-    if (canEscalate({ status })) return 'requests.escalateHint';
-    const isLate = isRunning(status) && dueAt !== null && dueAt < this.#account.today();
+    if (canEscalate(this.request())) return 'requests.escalateHint';
+    const isLate = latestReminder(this.request(), this.#account.today())?.kind === 'overdue';
     return isLate ? 'requests.escalateSoon' : 'requests.escalateLater';
   });
 
