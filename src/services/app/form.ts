@@ -10,7 +10,7 @@ import {
 import type * as z from 'zod/mini';
 import { fieldProblems, type Problem } from '../../shared/contracts/errors.ts';
 import { ApiError } from './api/api-error.ts';
-import { DeviceStorage, type StorageKey } from './device/storage.ts';
+import { DeviceStorage, UNSAVED, type StorageKey } from './device/storage.ts';
 import { Language } from './language.ts';
 
 interface Options<Model, Body> {
@@ -48,7 +48,7 @@ export class Form<Model extends object, Body> {
 
   constructor(options: Options<Model, Body>) {
     this.#options = options;
-    this.#key = options.keepAs ? `form:unsaved:${options.keepAs}` : undefined;
+    this.#key = options.keepAs ? `${UNSAVED}${options.keepAs}` : undefined;
     this.#saved = options.initial;
     this.model = signal({
       ...options.initial,

@@ -2,7 +2,7 @@ import { inject, Service } from '@angular/core';
 import { ApiClient } from '../api/api-client.ts';
 import { UploadsState } from '../attachments/uploads.state.ts';
 import { DeviceDialog } from '../device/dialog.ts';
-import { DeviceStorage } from '../device/storage.ts';
+import { DeviceStorage, UNSAVED } from '../device/storage.ts';
 import { Language } from '../language.ts';
 import { Session } from '../session.ts';
 
@@ -17,7 +17,7 @@ export class SignOut {
 
   /** Works offline too: the device forgets the token, and the server lets it expire. */
   async run(): Promise<void> {
-    const losesWork = this.#storage.hasAny('form:unsaved:') || this.#uploads.hasUnfinished();
+    const losesWork = this.#storage.hasAny(UNSAVED) || this.#uploads.hasUnfinished();
     if (losesWork && !(await this.#confirm())) return;
     await this.#api.post('/auth/logout').catch(() => undefined);
     await this.#session.end('signed-out');

@@ -7,10 +7,13 @@ const store = PHONE_BUILD ? Preferences : new PreferencesWeb();
 
 /**
  * A key's prefix says when it is wiped: `session` at sign-out and on 401, `form` at sign-out and
- * when another account signs in, `device` never. Signing out asks first if a `form:unsaved:` key exists.
+ * when another account signs in, `device` never.
  */
 export type Lifetime = 'device' | 'form' | 'session';
 export type StorageKey = `${Lifetime}:${string}`;
+
+/** Signing out asks first if a key with this prefix exists. */
+export const UNSAVED = 'form:unsaved:';
 
 /** Preferences, read once at start so that screens can show what is stored without waiting. */
 @Service()

@@ -3,6 +3,7 @@ import type { Company } from '../../../shared/contracts/companies.contract.ts';
 import { MAX_BATCH } from '../../../shared/contracts/request-drafts.contract.ts';
 import type { Choice } from '../../../shared/discovery/addressees.ts';
 import { joinLogins, keyOf, type Candidate } from '../../../shared/discovery/candidates.ts';
+import { UNSAVED } from '../device/storage.ts';
 import { Feedback } from '../feedback.ts';
 import { Language } from '../language.ts';
 import { storedSignal } from './stored-signal.ts';
@@ -14,7 +15,7 @@ type OwnSite = [domain: string, company: Pick<Choice, 'companyId' | 'name'>];
 export class Selection {
   readonly #feedback = inject(Feedback);
   readonly #language = inject(Language);
-  readonly #stored = storedSignal<Choice[]>('form:unsaved:discover-selection', []);
+  readonly #stored = storedSignal<Choice[]>(`${UNSAVED}discover-selection`, []);
   readonly #ownSites = storedSignal<OwnSite[]>('form:discover-own-sites', []);
   readonly #ownByDomain = computed(() => new Map(this.#ownSites.value()));
   readonly #byKey = computed(() => new Map(this.choices().map((one) => [keyOf(one), one])));
