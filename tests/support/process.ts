@@ -5,7 +5,8 @@ import { ADMIN_TOKEN, createClient, ok, signUp } from './client.ts';
 import { freePort } from './ports.ts';
 import { isolatedSettings } from './server.ts';
 
-export const BUILT = [process.execPath, 'dist/server/cli.js'];
+export const BUILT_CLI = 'dist/server/cli.js';
+export const BUILT = [process.execPath, BUILT_CLI];
 /** As `npm start` runs it, with the launcher's settings for memory. */
 export const LAUNCHED = [process.execPath, 'scripts/launch.js'];
 const FROM_SOURCE = [process.execPath, 'src/cli.ts'];
